@@ -1,0 +1,11 @@
+import { spawnSync } from 'node:child_process';
+
+/** Runs Expo's command line, and ends this process if it fails. */
+export function runExpo(args: string[], env: Record<string, string> = {}): void {
+  const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    stdio: 'inherit',
+    // Offline mode skips only Expo's account and version look-ups, which this app does not need.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env, ...process.env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
