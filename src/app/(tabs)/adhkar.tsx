@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen';
+import { useLocale } from '@/locales';
+
+export default function Route(): ReactElement {
+  return (
+    <Screen tab title={useLocale().common.tabs.adhkar}>
+      {null}
+    </Screen>
+  );
+}

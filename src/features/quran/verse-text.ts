@@ -1,0 +1,24 @@
+import { toArabicDigits } from '@/lib/digits';
+import { verseById, type Verse, type VerseRange } from '@/lib/quran';
+import { query } from '@/platform/database';
+
+export interface VerseText {
+  verse: Verse;
+  /** Uthmani script, for Amiri Quran. */
+  text: string;
+  translation: string;
+}
+
+export async function loadVerses({ from, to }: VerseRange): Promise<VerseText[]> {
+  const rows = await query<{ id: number; text: string; translation: string }>(
+    'quran',
+    'SELECT id, text, translation FROM verse WHERE id BETWEEN ? AND ? ORDER BY id',
+    [from.id, to.id],
+  );
+  return rows.map(({ id, ...texts }) => ({ verse: verseById(id), ...texts }));
+}
+
+/** The end-of-verse sign with its number, which Amiri Quran draws as one ornament. */
+export function verseMarker({ ayah }: Verse): string {
+  return `\u06DD${toArabicDigits(ayah)}`;
+}

@@ -1,0 +1,48 @@
+import type { Strings } from '../en';
+import { n } from './grammar';
+
+export const common: Strings['common'] = {
+  appName: 'أذكار المسلم اليومية',
+  tabs: { index: 'الرئيسية', adhkar: 'الأذكار', quran: 'القرآن', tasbih: 'التسبيح', more: 'المزيد' },
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  save: 'حفظ',
+  delete: 'حذف',
+  undo: 'تراجع',
+  retry: 'إعادة المحاولة',
+  clear: 'مسح',
+  share: 'مشاركة',
+  copy: 'نسخ',
+  copied: 'تم النسخ',
+  shareFailed: 'تعذّرت مشاركة النص.',
+  loading: 'جارٍ التحميل',
+  noMatches: 'لا توجد نتائج',
+  goHome: 'إلى الرئيسية',
+  addFavorite: 'إضافة إلى المفضلة',
+  removeFavorite: 'إزالة من المفضلة',
+  increase: (what) => `زيادة: ${what}`,
+  decrease: (what) => `إنقاص: ${what}`,
+  wholeNumberFrom: (min, max) => `أدخل عددًا صحيحًا من ${n(min)} إلى ${n(max)}.`,
+  megabytes: (bytes) => `${n((bytes / 1e6).toFixed(bytes < 1e8 ? 1 : 0))} م.ب`,
+  percent: (fraction) => `${n(Math.floor(fraction * 100))}٪`,
+  notFound: { title: 'لا شيء هنا', hint: 'هذا الرابط لا يؤدي إلى صفحة في التطبيق.' },
+  crashed: { title: 'حدث خطأ', hint: 'بياناتك المحفوظة سليمة. حاول مرة أخرى.' },
+  loadFailed: { title: 'تعذّر الفتح', hint: 'حاول مرة أخرى، وإن تكرر الخطأ ففرّغ بعض مساحة التخزين.' },
+  contentAbsent: {
+    title: 'غير متوفر في هذه النسخة',
+    hint: 'بُنيت هذه النسخة من التطبيق دون هذا المحتوى. أعد بناءها مع اتصال بالإنترنت.',
+  },
+  downloadFault: {
+    network: 'تعذّر التنزيل. تحقق من الاتصال.',
+    missing: 'الملف غير موجود على الخادم.',
+    damaged: 'وصل الملف تالفًا.',
+    storageFull: 'مساحة التخزين غير كافية. فرّغ بعضها وحاول مرة أخرى.',
+    cancelled: 'أُلغي التنزيل.',
+  },
+  savedTrouble: {
+    unreadable: 'تعذّرت قراءة بياناتك، ولن تُحفظ التغييرات. أعد تشغيل التطبيق.',
+    unwritable: 'تعذّر حفظ آخر تغيير. فرّغ بعض مساحة التخزين.',
+    damaged: 'وُجد عنصر محفوظ تالف ونُحّي جانبًا.',
+  },
+};
