@@ -1,1 +1,5 @@
-export const quranIndex = {};
+export const quranIndex = {
+  separator: ' · ',
+  continueReading: 'Continue reading',
+  startReading: 'Start reading',
+};
