@@ -2,13 +2,24 @@ import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { BundledVolume, SqlEngine } from './types';
+import type { BundledVolume, Draft, SqlEngine } from './types';
 
 let connection: Promise<SQLiteDatabase> | undefined;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
-function connect(): Promise<SQLiteDatabase> {
-  connection ??= openDatabaseAsync(':memory:');
-  return connection;
+/** expo-sqlite runs calls side by side, and SQLite refuses to detach a file while a statement reads it. */
+function inTurn<Result>(work: (db: SQLiteDatabase) => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(async () => work(await (connection ??= openDatabaseAsync(':memory:'))));
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
+const pathOf = (entry: File | Directory): string => decodeURIComponent(entry.uri.replace('file://', ''));
+
+async function attach(name: string, file: File): Promise<void> {
+  // ATTACH would create a missing file.
+  if (!file.exists) throw new Error(`The ${name} volume is not stored`);
+  await inTurn((db) => db.runAsync('ATTACH ? AS ?', [pathOf(file), name]));
 }
 
 /**
@@ -31,10 +42,55 @@ async function unpack(name: string, { asset, version }: BundledVolume): Promise<
   return file;
 }
 
+let stored: Directory | undefined;
+
+/** The first use in a run clears the drafts that a killed run left. */
+function storedFolder(): Directory {
+  if (stored) return stored;
+  const folder = new Directory(Paths.document, 'volumes');
+  folder.create({ idempotent: true });
+  for (const entry of folder.list()) if (!entry.name.endsWith('.db')) entry.delete();
+  return (stored = folder);
+}
+
+const storedFile = (name: string): File => new File(storedFolder(), `${name}.db`);
+
+let lastDraft = 0;
+
+async function startDraft(name: string): Promise<Draft> {
+  const fileName = `${name}.draft${++lastDraft}`;
+  // `move` repoints the object that it is called on, so each use makes its own.
+  const file = (): File => new File(storedFolder(), fileName);
+  const db = await openDatabaseAsync(fileName, { useNewConnection: true }, pathOf(storedFolder()));
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> => (closing ??= db.closeAsync());
+  return {
+    run: async (sql, params) => void (await (params ? db.runAsync(sql, params) : db.execAsync(sql))),
+    async keep() {
+      await close();
+      await file().move(storedFile(name), { overwrite: true });
+    },
+    async discard() {
+      await close();
+      if (file().exists) file().delete();
+    },
+  };
+}
+
 export const engine: SqlEngine = {
-  async attachBundled(name, volume) {
-    const [db, file] = await Promise.all([connect(), unpack(name, volume)]);
-    await db.runAsync('ATTACH ? AS ?', [decodeURIComponent(file.uri.replace('file://', '')), name]);
+  attachBundled: async (name, volume) => attach(name, await unpack(name, volume)),
+  attachStored: async (name) => attach(name, storedFile(name)),
+  all: (sql, params) => inTurn((db) => db.getAllAsync(sql, params)),
+  startDraft,
+  listStored: async () =>
+    storedFolder()
+      .list()
+      .flatMap((entry) =>
+        entry instanceof File && entry.name.endsWith('.db')
+          ? { name: entry.name.slice(0, -'.db'.length), size: entry.size }
+          : [],
+      ),
+  async removeStored(name) {
+    if (storedFile(name).exists) storedFile(name).delete();
   },
-  all: async (sql, params) => (await connect()).getAllAsync(sql, params),
 };

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 
+import { listCached, removeCached } from './cached-volumes';
 import type { SqlEngine, SqlValue } from './types';
 import type { Operations, WorkerReply, WorkerRequest } from './worker';
 
@@ -34,6 +35,17 @@ function call<Result, Name extends keyof Operations = keyof Operations>(
 }
 
 export const engine: SqlEngine = {
-  attachBundled: (name, { asset }) => call('attach', name, Asset.fromModule(asset).uri),
+  attachBundled: (name, { asset }) => call('attachBundled', name, Asset.fromModule(asset).uri),
+  attachStored: (name) => call('attachStored', name),
   all: <Row>(sql: string, params: SqlValue[]) => call<Row[]>('all', sql, params),
+  async startDraft(name) {
+    const draft = await call<number>('startDraft');
+    return {
+      run: (sql, params) => call('runInDraft', draft, sql, params),
+      keep: () => call('keepDraft', draft, name),
+      discard: () => call('discardDraft', draft),
+    };
+  },
+  listStored: listCached,
+  removeStored: removeCached,
 };

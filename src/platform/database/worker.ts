@@ -1,27 +1,66 @@
 // The web's SQLite, off the main thread. expo-sqlite's own web build has no FTS5 and fails in a second tab.
-import initSqlite from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
 
+import { putCached, readCached } from './cached-volumes';
 import type { SqlValue } from './types';
 
 const ready = initSqlite().then((sqlite) => ({ sqlite, db: new sqlite.oo1.DB(':memory:') }));
 
-const operations = {
-  async attach(name: string, url: string): Promise<void> {
-    const response = await fetch(url);
-    if (!response.ok) throw new Error(`${url} answers ${response.status}`);
-    const bytes = new Uint8Array(await response.arrayBuffer());
-    const { sqlite, db } = await ready;
-    const { capi, wasm } = sqlite;
-    db.exec({ sql: "ATTACH ':memory:' AS ?", bind: [name] });
+async function attach(name: string, response: Response | undefined): Promise<void> {
+  if (!response?.ok) throw new Error(`The ${name} volume could not be read (${response?.status})`);
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const { sqlite, db } = await ready;
+  const { capi, wasm } = sqlite;
+  db.exec({ sql: "ATTACH ':memory:' AS ?", bind: [name] });
+  try {
     const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY;
     db.checkRc(
       capi.sqlite3_deserialize(db, name, wasm.allocFromTypedArray(bytes), bytes.length, bytes.length, flags),
     );
-  },
+    // Left attached, a file that is no database would fail the queries of every other volume.
+    db.exec(`SELECT count(*) FROM "${name}".sqlite_schema`);
+  } catch (error) {
+    db.exec({ sql: 'DETACH ?', bind: [name] });
+    throw error;
+  }
+}
+
+const drafts = new Map<number, Database>();
+let lastDraft = 0;
+
+function openDraft(id: number): Database {
+  const draft = drafts.get(id);
+  if (!draft) throw new Error('The draft is closed');
+  return draft;
+}
+
+const operations = {
+  attachBundled: async (name: string, url: string): Promise<void> => attach(name, await fetch(url)),
+  attachStored: async (name: string): Promise<void> => attach(name, await readCached(name)),
 
   async all(sql: string, params: SqlValue[]): Promise<unknown[]> {
     const { db } = await ready;
     return db.selectObjects(sql, params.length > 0 ? params : undefined);
+  },
+
+  async startDraft(): Promise<number> {
+    const { sqlite } = await ready;
+    drafts.set(++lastDraft, new sqlite.oo1.DB(':memory:'));
+    return lastDraft;
+  },
+
+  async runInDraft(id: number, sql: string, bind?: SqlValue[]): Promise<void> {
+    openDraft(id).exec({ sql, bind });
+  },
+
+  async keepDraft(id: number, name: string): Promise<void> {
+    const { sqlite } = await ready;
+    await putCached(name, sqlite.capi.sqlite3_js_db_export(openDraft(id)));
+  },
+
+  async discardDraft(id: number): Promise<void> {
+    drafts.get(id)?.close();
+    drafts.delete(id);
   },
 };
 
