@@ -1,3 +1,33 @@
 import type { Strings } from '../en';
 
-export const tafsir: Strings['tafsir'] = {};
+export const tafsir: Strings['tafsir'] = {
+  library: 'مكتبة التفسير',
+  libraryHint: 'نزّل التفسير مرة واحدة، ثم اقرأه وابحث فيه دون اتصال.',
+  books: {
+    muyassar: { title: 'التفسير الميسّر', about: 'مختصر سهل العبارة' },
+    jalalayn: { title: 'تفسير الجلالين', about: 'شرح موجز للألفاظ' },
+    saadi: { title: 'تفسير السعدي', about: 'المعاني والفوائد' },
+    kathir: { title: 'تفسير ابن كثير', about: 'تفسير مفصّل بالمأثور' },
+    tazkirul: { title: 'تذكير القرآن', about: 'لوحيد الدين خان، بالإنجليزية' },
+  },
+  status: { absent: 'غير منزّل', running: 'جارٍ التنزيل', ready: 'جاهز', failed: 'لم يكتمل' },
+  takes: (status, size) => `${status}، يشغل ${size} على الجهاز`,
+  download: (size) => `تنزيل (${size})`,
+  downloadHint: (title) => `نزّل «${title}» مرة واحدة لتقرأه دون اتصال.`,
+  downloading: 'جارٍ التنزيل',
+  preparing: 'جارٍ التجهيز',
+  interrupted: 'أُغلق التطبيق قبل اكتمال التنزيل.',
+  read: 'قراءة',
+  delete: (title) => `حذف ${title}`,
+  deleteHint: 'ستُفرَّغ مساحته، ويمكنك تنزيله مرة أخرى متى شئت.',
+  deleteFailed: 'تعذّر حذف التفسير. حاول مرة أخرى.',
+  of: (verse) => `تفسير ${verse}`,
+  choose: 'اختر التفسير',
+  together: (range) => `فُسّرت معًا: ${range}`,
+  unexplained: { title: 'لا شرح لهذه الآية في هذا التفسير', hint: 'اختر تفسيرًا آخر من الأسفل.' },
+  previous: 'الآية السابقة',
+  next: 'الآية التالية',
+  openInMushaf: 'فتح في المصحف',
+  badVerse: 'هذا الرابط لا يشير إلى آية. تُكتب الآية هكذا: ٢:٢٥٥.',
+  badBook: 'هذا الرابط يشير إلى تفسير غير موجود في التطبيق.',
+};

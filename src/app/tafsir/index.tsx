@@ -1,0 +1,1 @@
+export { TafsirLibraryScreen as default } from '@/features/tafsir/library-screen';

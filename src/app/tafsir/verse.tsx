@@ -1,0 +1,1 @@
+export { TafsirVerseScreen as default } from '@/features/tafsir/verse-screen';
