@@ -54,6 +54,16 @@ function revowel(entry: string, reason: string, asellam: AsellamPlace): Correcti
   return { entries: [entry], reason, cards: [{ arabic: [{ asellam }] }] };
 }
 
+/** Takes one word, up to the words `next`, from asellam, which has slips of its own elsewhere. */
+function revowelWord(entry: string, word: string, next: string, asellam: AsellamPlace): Correction {
+  const arabic: Piece[] = [
+    { before: word },
+    { asellam, from: word, before: next, runOn: true },
+    { from: next, runOn: true },
+  ];
+  return { entries: [entry], reason: `The word ${word} has a wrong vowel.`, cards: [{ arabic }] };
+}
+
 function cite(entry: string, chapter: number, items: number[]): Correction {
   const reason = 'asellam has this entry as several items, and each has its own reference.';
   return { entries: [entry], reason, cards: [{ references: items.map((item) => [chapter, item]) }] };
@@ -105,6 +115,43 @@ export const CORRECTIONS: Correction[] = [
   revowel('daily 13', 'It is partly vowelled.', [27, 6]),
   revowel('daily 15', 'It is partly vowelled.', [27, 7]),
   revowel('daily 26', 'It is partly vowelled.', [27, 16]),
+  revowel('daily 29', 'The word نبينا has a wrong vowel.', [26, 23]),
+  revowel('hisn 16', 'The word ولا has a vowel too many.', [9, 1]),
+  revowelWord('hisn 65', 'بأني', 'أشهد', [23, 10]),
+  revowelWord('hisn 136', 'بفضلك', 'عمن', [41, 0]),
+  revowelWord('hisn 263', 'اغفر', 'لي، وارحمني', [130, 9]),
+  {
+    entries: ['hisn 144'],
+    reason: 'The case ending of its second word does not fit the first.',
+    cards: [
+      {
+        arabic: [
+          { asellam: [46, 0], before: '.' },
+          { from: ' وما', runOn: true },
+        ],
+      },
+    ],
+  },
+  {
+    entries: ['hisn 19'],
+    reason: 'It has errors of vowels and spelling. asellam has it as four items, each with its reference.',
+    cards: [
+      {
+        arabic: [0, 1, 2, 3].map((item) => ({ asellam: [11, item] })),
+        references: [0, 1, 2, 3].map((item) => [11, item]),
+      },
+    ],
+  },
+  {
+    entries: ['hisn 162'],
+    reason: 'The word مسمى has a wrong vowel. asellam has the entry as two items, each with its reference.',
+    cards: [
+      {
+        arabic: [0, 1].map((item) => ({ asellam: [57, item] })),
+        references: [0, 1].map((item) => [57, item]),
+      },
+    ],
+  },
   {
     entries: ['hisn 265'],
     reason: 'It is unvowelled, and its English has "but" out of place, which reverses the meaning.',
@@ -146,10 +193,8 @@ export const CORRECTIONS: Correction[] = [
     ],
   },
 
-  cite('hisn 19', 11, [0, 1, 2, 3]),
   cite('hisn 20', 12, [0, 1]),
   cite('hisn 160', 56, [0, 1]),
-  cite('hisn 162', 57, [0, 1]),
   cite('hisn 199', 88, [0]),
 
   quran('daily 2', '2:255', [{ before: '﴿' }]),

@@ -1,5 +1,7 @@
 import type { Book } from './book';
+import { cardsOf } from './cards';
 import { cut, type Cut } from './cut';
+import { createPassageReader } from './passages';
 import { tidyArabic, tidyEnglish } from './tidy';
 
 export interface Phrase {
@@ -47,7 +49,7 @@ const PHRASES: PhraseCut[] = [
   {
     key: 'hawqala',
     entries: ['hisn 260'],
-    arabic: { from: 'لا حول', before: ')' },
+    arabic: { from: 'لا حول', before: '»' },
     english: { from: 'There is no', before: ')' },
     transliteration: { from: 'La hawla', before: ')' },
   },
@@ -57,14 +59,16 @@ const PHRASES: PhraseCut[] = [
 /** The tasbih's phrases, cut from the adhkar. */
 export function phrasesOf(book: Book): Phrase[] {
   const all = [...book.chapters.values()].flatMap(({ entries }) => entries);
+  const readPassage = createPassageReader();
   const english = (text: string | undefined, where: Cut = {}): string | null =>
     text ? tidyEnglish(cut(text, where)).replace(/\.$/, '') : null;
   return PHRASES.map(({ key, entries, ...cuts }) => {
     const entry = all.find(({ name }) => entries.includes(name));
-    if (!entry) throw new Error(`Tasbih phrases: the adhkar have no ${entries.join(' or ')}`);
+    const card = entry && cardsOf(entry, book, readPassage)[0];
+    if (!entry || !card) throw new Error(`Tasbih phrases: the adhkar have no ${entries.join(' or ')}`);
     return {
       key,
-      text: tidyArabic(cut(entry.arabic, cuts.arabic ?? {})).replace(/\.$/, ''),
+      text: tidyArabic(cut(card.text, cuts.arabic ?? {})).replace(/\.$/, ''),
       translation: english(entry.english, cuts.english),
       transliteration: english(entry.transliteration, cuts.transliteration),
     };

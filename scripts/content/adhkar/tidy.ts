@@ -82,10 +82,7 @@ export function tidyArabic(text: string): string {
 export function tidyEnglish(text: string): string {
   const respelt = RESPELLINGS.reduce((result, [wrong, right]) => result.replace(wrong, right), text)
     // "AA" stands for the letter ʿayn.
-    .replace(
-      /(?<=^|[(:.,] ?|Ibn |O )‘?A[Aa]([au])(?=[a-z])/g,
-      (_, vowel: string) => `ʿ${vowel.toUpperCase()}`,
-    )
+    .replace(/(?<=^|[(:.,] ?|Ibn |Al-|O )‘?AA([au])/g, (_, vowel: string) => `ʿ${vowel.toUpperCase()}`)
     .replaceAll('AA', 'ʿ')
     .replaceAll('<<', '');
   return layOut(respelt).replace(/([.:,’)\]])(?=[A-Z(‘[])|(\))(?=[a-z])|([a-z])(?=\()/g, '$1$2$3 ');

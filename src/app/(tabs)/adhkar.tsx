@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/screen';
-import { useLocale } from '@/locales';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title={useLocale().common.tabs.adhkar}>
-      {null}
-    </Screen>
-  );
-}
+export { CategoriesScreen as default } from '@/features/adhkar/categories-screen';

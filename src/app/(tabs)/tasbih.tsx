@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/screen';
-import { useLocale } from '@/locales';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title={useLocale().common.tabs.tasbih}>
-      {null}
-    </Screen>
-  );
-}
+export { TasbihScreen as default } from '@/features/tasbih/tasbih-screen';

@@ -1,1 +1,28 @@
-export const adhkar = {};
+import { count } from './grammar';
+
+export const adhkar = {
+  filter: 'Find an occasion',
+  groups: 'Groups',
+  allGroups: 'All',
+  allCategories: 'All categories',
+  size: (size: number): string => count(size, 'supplication'),
+  noTitleMatches: 'No category has these words in its title.',
+  searchText: 'Search the supplications’ text',
+  noSuchCategory: 'There is no category of adhkar by this name.',
+  noSuchDhikr: 'This category has no supplication with this number.',
+  tapToCount: 'Tap a card to count it',
+  outOf: (repeat: number): string => `left of ${repeat}`,
+  remaining: (remaining: number, repeat: number): string => `${remaining} left of ${repeat}`,
+  times: (repeat: number): string => count(repeat, 'time'),
+  today: 'Today’s progress',
+  progress: (finished: number, size: number): string => `${finished} of ${size} done today`,
+  completed: 'Completed',
+  startAgain: 'Start again',
+  undoTap: 'Undo the last tap',
+  reset: 'Reset category',
+  wasReset: 'Counts restored',
+  textOptions: 'Text options',
+  fontSize: 'Font size',
+  translation: 'Show translation',
+  daily: 'Remembrance of the day',
+};
