@@ -63,7 +63,7 @@ function categoriesOf(book: Book): Category[] {
     group: 'prophets',
     ar: `دعاء ${arabic} ${name === 'Muhammad' ? 'صلى الله عليه وسلم' : 'عليه السلام'}`,
     en: `Prophet ${name}`,
-    also,
+    also: `${also} prayers`,
     cards: passageCards(FIRST_ID.prophets, references.prophetsPrayers[name as keyof typeof PROPHETS]),
   }));
   return [...chapters, quranic, ...prophets];

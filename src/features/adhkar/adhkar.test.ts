@@ -89,8 +89,8 @@ describe('queries', () => {
 
   test('a shared card has its text and its source, and its translation only if shown', async () => {
     await loadLocale('en');
-    const [dhikr] = await loadCategoryAdhkar('prophet-yunus');
-    const source = 'Prophet Yunus\nAl-Anbiya 87';
+    const [dhikr] = await loadCategoryAdhkar('prophet-hud');
+    const source = 'Prophet Hud\nHud 56';
     expect(shareText(currentLocale(), dhikr, true)).toBe(
       `${dhikr.text}\n\n${dhikr.translation}\n\n${source}`,
     );

@@ -8,7 +8,7 @@ import { addPhrase, removeCounter, resetCounter, setTarget, tap, useCounters } f
 
 // HapticsModule.swift and .kt: notificationAsync takes one of three names, and is asynchronous.
 const mockMotor = { felt: [], broken: false };
-jest.mock('expo-haptics/src/ExpoHaptics', () => ({
+jest.mock('../../../node_modules/expo-haptics/build/ExpoHaptics', () => ({
   __esModule: true,
   default: {
     async notificationAsync(type) {

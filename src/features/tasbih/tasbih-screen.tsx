@@ -69,7 +69,7 @@ export function TasbihScreen(): ReactElement {
     <Screen tab title={t.common.tabs.tasbih} subtitle={t.tasbih.tapToCount}>
       <PhraseChips current={phrase.key} />
       <TapArea phrase={phrase} />
-      <View style={styles.row}>
+      <View style={styles.targets}>
         <Segments
           label={t.tasbih.target}
           choices={targets}
@@ -122,5 +122,6 @@ export function TasbihScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: Space.sm },
+  targets: { alignSelf: 'center', maxWidth: '100%' },
   counters: { flexShrink: 1 },
 });
