@@ -7,7 +7,7 @@ import pin from '../../../scripts/content/hadith/pins.json';
 import {
   findByNumber,
   LAST_HADITH_NUMBER,
-  loadBookHadiths,
+  loadBook,
   loadBooks,
   loadHadithDetail,
   loadHadithsByIds,
@@ -21,7 +21,9 @@ test('an unknown id finds nothing', async () => {
 
 describeWithMirror('Bukhari', () => {
   const loadAll = async () =>
-    (await Promise.all((await loadBooks()).map((book) => loadBookHadiths(book.number)))).flat();
+    (await Promise.all((await loadBooks()).map((book) => loadBook(book.number)))).flatMap(
+      (book) => book.hadiths,
+    );
 
   test('97 books hold 7,277 hadiths in the standard order', async () => {
     const numbers = (await loadAll()).map(({ number }) => number);

@@ -2,6 +2,7 @@ import { query } from '@/platform/database';
 
 /** The highest number in the standard numbering. */
 export const LAST_HADITH_NUMBER = 7563;
+const IDS_PER_BOOK = 1000;
 
 export interface Hadith {
   /** Book × 1000 + number in the book. */
@@ -54,6 +55,18 @@ function loadHadiths(where: string, params: (number | string)[]): Promise<Chapte
   );
 }
 
+function findBook(number: number): Promise<HadithBook[]> {
+  return query('hadith', `${BOOKS} WHERE number = ?`, [number]);
+}
+
+export function placeInBook({ id }: Hadith): number {
+  return id % IDS_PER_BOOK;
+}
+
+export function bookHref(number: number): string {
+  return `/hadith/book?number=${number}`;
+}
+
 export function hadithHref(id: number): string {
   return `/hadith/detail?id=${id}`;
 }
@@ -81,8 +94,14 @@ export function loadBooks(): Promise<HadithBook[]> {
   return query('hadith', `${BOOKS} ORDER BY number`);
 }
 
-export function loadBookHadiths(book: number): Promise<ChapterHadith[]> {
-  return loadHadiths('h.id BETWEEN ? AND ?', [book * 1000, book * 1000 + 999]);
+export async function loadBook(
+  number: number,
+): Promise<{ book: HadithBook; hadiths: ChapterHadith[] } | null> {
+  const [[book], hadiths] = await Promise.all([
+    findBook(number),
+    loadHadiths('h.id BETWEEN ? AND ?', [number * IDS_PER_BOOK, (number + 1) * IDS_PER_BOOK - 1]),
+  ]);
+  return book ? { book, hadiths } : null;
 }
 
 /** Usually one hadith, but 24 numbers have several. */
@@ -107,7 +126,7 @@ export async function loadHadithDetail(id: number): Promise<HadithDetail | null>
   const [hadith] = await loadHadiths('h.id = ?', [id]);
   if (!hadith) return null;
   const [[book], previousId, nextId] = await Promise.all([
-    query<HadithBook>('hadith', `${BOOKS} WHERE number = ?`, [hadith.book]),
+    findBook(hadith.book),
     neighbour(hadith, '<'),
     neighbour(hadith, '>'),
   ]);

@@ -1,1 +1,19 @@
-export const hadith = {};
+export const hadith = {
+  title: 'Hadith',
+  collection: 'Sahih al-Bukhari',
+  reference: (number: number | string): string => `Sahih al-Bukhari ${number}`,
+  number: (number: string): string => `Hadith ${number}`,
+  span: (first: number, last: number): string => `Hadiths ${first}–${last}`,
+  placeInBook: (book: number, place: number): string => `Book ${book}, hadith ${place}`,
+  chapter: (number: number): string => `Chapter ${number}`,
+  narrator: 'Narrator',
+  find: 'Hadith number or book name',
+  findChapter: 'Find a chapter',
+  searchText: 'Search the text of the hadiths',
+  allBooks: 'All books',
+  previous: 'Previous',
+  next: 'Next',
+  noSuchNumber: 'No hadith has this number',
+  noSuchHadith: 'This link names no hadith of Sahih al-Bukhari.',
+  noSuchBook: 'The books of Sahih al-Bukhari are numbered from 1 to 97.',
+};

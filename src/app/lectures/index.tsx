@@ -1,0 +1,1 @@
+export { LecturesScreen as default } from '@/features/lectures/lectures-screen';
