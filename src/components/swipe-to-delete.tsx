@@ -18,12 +18,14 @@ interface Props {
   label: string;
   /** Must remove the row. */
   onDelete: () => void;
+  /** Another button, above the delete button. */
+  action?: ReactNode;
   children: ReactNode;
   testID?: string;
 }
 
 /** A card that a swipe towards the start of the line deletes. The other way is the system's "back". */
-export function SwipeToDelete({ label, onDelete, children, testID }: Props): ReactElement {
+export function SwipeToDelete({ label, onDelete, action, children, testID }: Props): ReactElement {
   const colors = useColors();
   const still = useReducedMotion();
   const sign = useLocale().direction === 'rtl' ? 1 : -1;
@@ -73,7 +75,10 @@ export function SwipeToDelete({ label, onDelete, children, testID }: Props): Rea
         style={[styles.card, { backgroundColor: colors.card, transform: [{ translateX: shift }] }]}
       >
         {children}
-        <IconButton kind="plain" color="muted" icon="trash-outline" label={label} onPress={onDelete} />
+        <View>
+          {action}
+          <IconButton kind="plain" color="muted" icon="trash-outline" label={label} onPress={onDelete} />
+        </View>
       </Animated.View>
     </View>
   );

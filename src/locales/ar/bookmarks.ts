@@ -13,7 +13,7 @@ export const bookmarks: Strings['bookmarks'] = {
   remove: (verse) => `حذف العلامة: ${verse}`,
   removed: (verse) => `حُذفت العلامة: ${verse}`,
   count: (number) => count(number, { one: 'علامة واحدة', two: 'علامتان', few: 'علامات', other: 'علامة' }),
-  sortBy: 'الترتيب',
+  changeOrder: 'يغيّر ترتيب العلامات',
   orders: { date: 'الأحدث أولًا', mushaf: 'ترتيب المصحف' },
   empty: { title: 'لا علامات بعد', hint: 'اضغط مطوّلًا على آية في المصحف، ثم ضع عليها علامة.' },
 };

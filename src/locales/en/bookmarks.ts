@@ -12,7 +12,7 @@ export const bookmarks = {
   remove: (verse: string): string => `Delete bookmark: ${verse}`,
   removed: (verse: string): string => `Bookmark deleted: ${verse}`,
   count: (number: number): string => count(number, 'bookmark'),
-  sortBy: 'Sort by',
+  changeOrder: 'Changes the order of the bookmarks',
   orders: { date: 'Newest first', mushaf: 'Mushaf order' },
   empty: { title: 'No bookmarks yet', hint: 'In the Mushaf, press and hold a verse, then choose Bookmark.' },
 };
