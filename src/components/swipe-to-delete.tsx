@@ -92,6 +92,11 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { touchAction: 'pan-y' } }),
   },
   inert: { pointerEvents: 'box-only' },
-  behind: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: Space.lg },
+  behind: {
+    marginStart: Radius.card,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: Space.lg,
+  },
   card: { flexDirection: 'row', alignItems: 'center', paddingEnd: Space.xs, borderRadius: Radius.card },
 });

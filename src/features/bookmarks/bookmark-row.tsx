@@ -59,7 +59,8 @@ export function BookmarkRow({ verse, onEdit }: Props): ReactNode {
         <VerseOpening verse={verse} />
         {note ? (
           <Text variant="small" numberOfLines={3}>
-            {note}
+            {/* Isolated, since a note may be in either language. */}
+            {`\u2068${note}\u2069`}
           </Text>
         ) : null}
       </Touchable>

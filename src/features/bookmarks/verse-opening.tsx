@@ -11,7 +11,7 @@ import { openingWords } from './opening-words';
 
 const SIZE = 18;
 /** About a line of a row on a narrow phone. */
-const LETTERS = 21;
+const LETTERS = 19;
 
 /** A verse's first words. Their line is kept while they load, so that rows do not move. */
 export function VerseOpening({ verse }: { verse: Verse }): ReactElement {

@@ -28,7 +28,7 @@ export function rowKey(row: Row): string {
 }
 
 /** A page belongs to the juz of its first verse, as the printed Mushaf labels it. */
-export function juzOfPage(page: number): number {
+function juzOfPage(page: number): number {
   return partOf('juz', partRange('page', page).from);
 }
 

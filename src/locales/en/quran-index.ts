@@ -12,8 +12,7 @@ export const quranIndex = {
   examples: 'Try 2:255, Yasin, Kahf 10, page 50 or juz 30.',
   kursi: 'Ayat al-Kursi',
   searchFor: (text: string): string => `Search the Quran for “\u2068${text}\u2069”`,
-  verseLimit: (surah: string, last: number): string =>
-    `${surah} has ${last} verses. Choose from 1 to ${last}.`,
+  verseLimit: (surah: string, last: number): string => `${surah} has ${last} verses.`,
   limits: {
     surah: (last: number): string => `Choose a surah from 1 to ${last}.`,
     page: (last: number): string => `Choose a page from 1 to ${last}.`,
