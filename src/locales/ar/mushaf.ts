@@ -1,3 +1,55 @@
 import type { Strings } from '../en';
+import { n } from './grammar';
 
-export const mushaf: Strings['mushaf'] = {};
+export const mushaf: Strings['mushaf'] = {
+  // Beside Arabic digits a middle dot reads as a zero.
+  separator: '، ',
+  pages: (first, last) => `الصفحتان ${n(first)}–${n(last)}`,
+  nextPage: 'الصفحة التالية',
+  previousPage: 'الصفحة السابقة',
+  goToPage: 'الانتقال إلى صفحة',
+  toNight: 'التبديل إلى الوضع الليلي',
+  toDay: 'التبديل إلى الوضع النهاري',
+  reciter: 'القارئ',
+  changeReciter: 'اضغط للتغيير',
+  repeatSettings: 'إعدادات التكرار',
+  backToRecitation: 'العودة إلى التلاوة',
+  veiled: 'مخفية للتسميع. اضغط لإظهارها.',
+  verse: {
+    play: 'تلاوة من هنا',
+    repeat: 'تكرار',
+    tafsir: 'التفسير',
+    bookmark: 'إضافة علامة',
+    editBookmark: 'تعديل العلامة',
+    bookmarked: (verse) => `أُضيفت علامة عند ${verse}`,
+    addNote: 'إضافة ملاحظة',
+    selected: 'عدد الآيات المحددة',
+  },
+  display: {
+    title: 'خيارات القراءة',
+    view: 'عرض صفحات المصحف',
+    views: { image: 'صور', text: 'نص', translation: 'مع الترجمة' },
+    brightness: 'سطوع الخط ليلًا',
+    nightMode: 'الوضع الليلي',
+    nightModes: { off: 'متوقف', on: 'مفعّل', auto: 'تلقائي' },
+    fontSize: 'حجم خط الصفحات النصية',
+  },
+  download: {
+    prompt: 'تنزيل صور الصفحات',
+    title: 'صور صفحات المصحف',
+    stored: (count, total) => `${n(count)} من ${n(total)} صفحات`,
+    remaining: (size) => `بقي نحو ${size}`,
+    start: (size) => `تنزيل الكل (${size})`,
+    pause: 'إيقاف التنزيل مؤقتًا',
+    delete: 'حذف صور الصفحات',
+    deleteWarning: 'ستُعرض الصفحات بعدها نصًّا عند انقطاع الاتصال.',
+    unreadable: 'تعذّر الوصول إلى صور الصفحات المحفوظة.',
+  },
+  link: {
+    openIndex: 'فتح الفهرس',
+    notAVerse: 'تُكتب الآية برقم سورتها ثم رقمها، مثل ٢:٢٥٥.',
+    noSuchSurah: (count) => `عدد سور القرآن ${n(count)} سورة.`,
+    noSuchVerse: (surah, verses) => `في سورة ${surah} ${verses}.`,
+    noSuchPage: (count) => `صفحات المصحف من ١ إلى ${n(count)}.`,
+  },
+};
