@@ -69,7 +69,9 @@ function edgesOf(boxes: Box[], page: Box[]): number[] {
   const left = toMargin(boxes.at(-1)!.left, Math.min(...page.map((box) => box.left)));
   return [
     Math.min(PAGE_IMAGE.width, right + PADDING),
-    ...boxes.slice(1).map((box, index) => Math.round(Math.max(box.right, (box.right + boxes[index]!.left) / 2))),
+    ...boxes
+      .slice(1)
+      .map((box, index) => Math.round(Math.max(box.right, (box.right + boxes[index]!.left) / 2))),
     Math.max(0, left - PADDING),
   ];
 }

@@ -28,7 +28,8 @@ export function readLines(): { pages: PrintedLine[][]; verses: SetVerse[] } {
     `${SOURCE}/assets/db/Madina05-Amiri_Quran-16px.json`,
   );
   const pages: PrintedLine[][] = Array.from({ length: PAGE_COUNT }, () => []);
-  const put = (page: number, line: number, value: PrintedLine): void => void (pages[page - 1]![line - 1] = value);
+  const put = (page: number, line: number, value: PrintedLine): void =>
+    void (pages[page - 1]![line - 1] = value);
 
   const verses = readUthmaniVerses().map(({ surah, ayah, text }) => {
     const verse = verseAt(surah, ayah)!;

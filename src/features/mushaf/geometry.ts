@@ -86,12 +86,13 @@ export function boundsOf(boxes: Box[]): Box {
 /** One band for each unbroken run of picked cells on a line. */
 export function bandsOf({ cells }: Geometry, picks: (cell: PlacedCell) => boolean): Box[] {
   const bands: Box[] = [];
-  let open: Box | null = null;
+  let unbroken = false;
   for (const cell of cells) {
     const { left, right, top, bottom } = cell;
-    if (!picks(cell)) open = null;
-    else if (open?.top === top) open.left = left;
-    else bands.push((open = { left, right, top, bottom }));
+    const last: Box | undefined = unbroken ? bands.at(-1) : undefined;
+    unbroken = picks(cell);
+    if (unbroken && last?.top === top) last.left = left;
+    else if (unbroken) bands.push({ left, right, top, bottom });
   }
   return bands;
 }

@@ -35,5 +35,7 @@ export function readLink(params: LinkParams): ReaderLink {
   if (verse) return { kind: 'verse', verse };
   if (pageText === undefined) return { kind: 'position' };
   const page = parseWholeNumber(pageText, 1, PAGE_COUNT);
-  return page ? { kind: 'page', page } : { kind: 'bad', explain: (t) => t.mushaf.link.noSuchPage(PAGE_COUNT) };
+  return page
+    ? { kind: 'page', page }
+    : { kind: 'bad', explain: (t) => t.mushaf.link.noSuchPage(PAGE_COUNT) };
 }

@@ -115,10 +115,9 @@ export function createReader(start: Destination, perLeaf: 1 | 2): Reader {
         const state = store.getState();
         const began = !before.verse || drill !== before.drill;
         const followed = !!before.verse && isInView(state, before.verse.page);
-        if (!began && !followed && !isInView(state, verse.page)) return;
-        const carried = isInView(state, verse.page) || !began;
-        // Verses that the user is picking, or acting on, stay marked.
-        show(verse, carried ? { fromPage: state.page } : 'opened', state.sheet || state.holding ? state.marked : null);
+        if (!began && !followed) return;
+        // The recitation saves the position itself. Verses that the user is picking or acting on stay marked.
+        store.setState({ page: verse.page, marked: state.sheet || state.holding ? state.marked : null });
       }),
 
     togglePlay() {

@@ -1,11 +1,5 @@
 import { useState } from 'react';
-import {
-  cancelAnimation,
-  Easing,
-  makeMutable,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { cancelAnimation, Easing, makeMutable, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { AT_REST, type Viewport } from './viewport';
 
