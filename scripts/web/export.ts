@@ -1,6 +1,39 @@
-import { copyFileSync } from 'node:fs';
+// Exports the web app to dist/, in a form that any static host can serve and that reopens offline.
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 
+import { buildSync } from 'esbuild';
+
+import { sha256 } from '../content/sources';
 import { runExpo } from '../expo';
+import { routePaths } from './routes';
+
+// The worker copies the whole export, so it waits until the app has started.
+const REGISTER_WORKER =
+  "<script>addEventListener('load',()=>setTimeout(()=>navigator.serviceWorker?.register('/service-worker.js'),3000))</script>";
+
+function writeServiceWorker(): void {
+  const files = readdirSync('dist', { recursive: true, encoding: 'utf8' })
+    .filter((file) => statSync(`dist/${file}`).isFile())
+    .map((file) => file.replaceAll('\\', '/'))
+    .sort();
+  const version = sha256(files.map((file) => sha256(readFileSync(`dist/${file}`))).join()).slice(0, 12);
+  const paths = files.map((file) => (file === 'index.html' ? '/' : `/${file}`));
+  buildSync({
+    entryPoints: ['scripts/web/service-worker.ts'],
+    outfile: 'dist/service-worker.js',
+    bundle: true,
+    define: { FILES: JSON.stringify(paths), VERSION: JSON.stringify(version) },
+  });
+}
 
 runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
-copyFileSync('dist/index.html', 'dist/404.html');
+const page = readFileSync('dist/index.html', 'utf8').replace('</body>', `${REGISTER_WORKER}</body>`);
+writeFileSync('dist/index.html', page);
+writeServiceWorker();
+
+// A static host rewrites no address, so each route gets a page of its own.
+writeFileSync('dist/404.html', page);
+for (const route of routePaths()) {
+  mkdirSync(`dist${route}`, { recursive: true });
+  writeFileSync(`dist${route}/index.html`, page);
+}
