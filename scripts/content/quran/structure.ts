@@ -3,6 +3,19 @@ import { writeFileSync } from 'node:fs';
 import { expectCount } from '../step';
 import { readEnglishSurahs } from './packages';
 
+/** Slips in quran-json's names: a missing or misplaced hamza, and two English misspellings. */
+const RESPELLED: Record<string, string> = {
+  ابراهيم: 'إبراهيم',
+  الانسان: 'الإنسان',
+  الإنفطار: 'الانفطار',
+  الإنشقاق: 'الانشقاق',
+  سبإ: 'سبأ',
+  النبإ: 'النبأ',
+  'Al-Anbya': 'Al-Anbiya',
+  'The Nightcommer': 'The Nightcomer',
+};
+const respell = (name: string): string => RESPELLED[name] ?? name;
+
 /** Surahs and divisions are small and needed at once, so they are bundled as JSON for src/lib/quran.ts. */
 export async function writeQuranStructure(): Promise<void> {
   const meta = await import('quran-meta/hafs');
@@ -15,9 +28,9 @@ export async function writeQuranStructure(): Promise<void> {
     const { ayahCount } = meta.getSurahMeta(surah.id as Parameters<typeof meta.getSurahMeta>[0]);
     expectCount('quran-json', `verses in surah ${surah.id}`, surah.verses.length, ayahCount);
     return {
-      ar: surah.name,
-      en: surah.transliteration,
-      meaning: surah.translation,
+      ar: respell(surah.name),
+      en: respell(surah.transliteration),
+      meaning: respell(surah.translation),
       verses: ayahCount,
       meccan: surah.type === 'meccan',
     };
