@@ -6,18 +6,19 @@ import {
   type SoundState,
 } from '@/features/player/now-playing';
 import { verseLabel } from '@/features/quran/labels';
+import { recordPlace } from '@/features/quran/places';
 import type { Verse } from '@/lib/quran';
 import { currentLocale } from '@/locales';
-import type { DownloadFault } from '@/platform/files/types';
+import { faultOf, type DownloadFault } from '@/platform/files/types';
 
 import { WHOLE_QURAN, type Drill } from './drill';
 import { drillHref } from './drill-link';
-import type { Run } from './engine';
+import type { Halt, Run } from './engine';
 import { drillPlaceLabel } from './labels';
-import { cueAt, nextVerseCue, previousVerseCue, type Cue } from './order';
+import { cueAfter, cueAt, nextVerseCue, previousVerseCue, type Cue } from './order';
 import { currentReciter, usePreferences } from './preferences';
 import { savedDrill, saveDrill } from './saved-drill';
-import { IDLE, usePlayhead, useRecitation, type RecitationState } from './state';
+import { arrivalAt, IDLE, usePlayhead, useRecitation, type RecitationState } from './state';
 
 const owner: SoundOwner = {
   kind: 'recitation',
@@ -30,6 +31,12 @@ const owner: SoundOwner = {
 let run: Run | null = null;
 /** Counts the runs asked for, so that one which was still loading when it was replaced never starts. */
 let request = 0;
+
+/** The last verse heard in this listening: the reading position moves on from it. */
+let lastHeard: Verse | null = null;
+let silentSince = 0;
+
+const isSounding = ({ status }: RecitationState): boolean => status === 'playing' || status === 'buffering';
 
 function silence(): void {
   request += 1;
@@ -59,36 +66,33 @@ function moveTo(
 ): void {
   silence();
   const before = useRecitation.getState();
-  const samePass = drill === before.drill && cue.pass === before.cue?.pass;
+  const arrival = arrivalAt(drill === before.drill ? before : IDLE, cue, false);
   usePlayhead.setState({ positionMs: 0, durationMs: 0 });
-  useRecitation.setState({
-    status,
-    fault,
-    drill,
-    cue,
-    verse: cue.verse,
-    shaded: null,
-    words: null,
-    recitedTo: cue.verse.id - 1,
-    uncovered: samePass ? before.uncovered : [],
-  });
+  useRecitation.setState({ ...arrival, status, fault, drill, shaded: null, words: null });
   const state = soundState(useRecitation.getState());
   if (state) claimSound(owner, state);
 }
 
 function play(drill: Drill | null, cue: Cue): void {
+  // Nobody who presses play wants to wait through a silence first.
+  if (drill && (cue.kind === 'pause' || cue.kind === 'rest')) {
+    const next = cueAfter(drill, cue);
+    return next ? play(drill, next) : stopRecitation();
+  }
   moveTo(drill, cue, 'buffering');
   const mine = request;
-  const halt = (at: Cue | null, fault?: DownloadFault): void => {
+  const halt: Halt = (at, fault) => {
     if (mine !== request) return;
-    if (at) moveTo(drill, at, fault ? 'failed' : 'paused', fault);
-    else stopRecitation();
+    if (!at) return stopRecitation();
+    moveTo(drill, at, fault ? 'failed' : 'paused', fault);
+    if (!fault) setSleepTimer(null);
   };
   import('./engine')
-    .then(({ startRun }) => {
+    .then(async ({ preparePlaylist, startRun }) => {
+      await preparePlaylist();
       if (mine === request) run = startRun(drill ?? WHOLE_QURAN, cue, currentReciter(), halt);
     })
-    .catch(() => halt(cue, 'network'));
+    .catch((error: unknown) => halt(cue, faultOf(error)));
 }
 
 /** Goes to a track, playing only if the recitation was not paused. */
@@ -105,16 +109,22 @@ function skip(find: (drill: Drill, cue: Cue) => Cue | null): void {
 }
 
 function toggle(): void {
-  const { status, drill, cue } = useRecitation.getState();
+  const { drill, cue } = useRecitation.getState();
   if (!cue) return;
-  const sounding = status === 'playing' || status === 'buffering';
+  const sounding = isSounding(useRecitation.getState());
   if (run) run.setPlaying(!sounding);
   else if (sounding) moveTo(drill, cue, 'paused');
   else play(drill, cue);
 }
 
+/** Loads the engine ahead of the first tap, and before a browser may go offline. `play` reports a failure. */
+export function prepareRecitation(): void {
+  import('./engine').catch(() => undefined);
+}
+
 /** Recites from a verse to the end of the Quran, ending any drill. */
 export function playFrom(verse: Verse): void {
+  lastHeard = null;
   play(null, cueAt(verse));
 }
 
@@ -125,6 +135,7 @@ export function togglePlay(verseIfIdle: Verse): void {
 }
 
 export function startDrill(drill: Drill): void {
+  lastHeard = null;
   play(drill, cueAt(drill.from));
 }
 
@@ -143,6 +154,7 @@ export function armDrill(drill: Drill): void {
 
 export function stopRecitation(): void {
   silence();
+  lastHeard = null;
   useRecitation.setState(IDLE);
   releaseSound(owner);
 }
@@ -160,10 +172,18 @@ export function setSleepTimer(minutes: number | null): void {
 }
 
 useRecitation.subscribe((state, before) => {
-  const { drill, cue, status } = state;
+  const { drill, cue, status, shaded, sleep } = state;
   const moved = cue !== before.cue || drill !== before.drill;
-  if (moved && (drill || before.drill || cue)) saveDrill(drill && cue && { drill, cue });
+  if (moved) saveDrill(drill && cue && { drill, cue });
   if (moved || status !== before.status) report();
+  if (shaded && shaded !== lastHeard) {
+    recordPlace(shaded, lastHeard ? { fromPage: lastHeard.page } : 'opened');
+    lastHeard = shaded;
+  }
+  if (isSounding(state) === isSounding(before)) return;
+  if (!isSounding(state)) silentSince = Date.now();
+  // A timer that ran out during a pause has done its work.
+  else if (sleep && sleep.at > silentSince && sleep.at <= Date.now()) setSleepTimer(null);
 });
 
 usePreferences.subscribe(({ reciter }, before) => {

@@ -50,6 +50,21 @@ export const useRecitation = create<RecitationState>(() => IDLE);
 /** The place within the track. It changes often, so it has a store of its own. */
 export const usePlayhead = create(() => ({ positionMs: 0, durationMs: 0 }));
 
+/** What changes when the playhead reaches a track. Recall mode uncovers a verse only once it sounds. */
+export function arrivalAt(
+  before: RecitationState,
+  cue: Cue,
+  sounding: boolean,
+): Pick<RecitationState, 'cue' | 'verse' | 'recitedTo' | 'uncovered'> {
+  const recited = cue.kind === 'verse' ? sounding || cue.play > 1 : cue.kind !== 'basmala';
+  return {
+    cue,
+    verse: cue.verse,
+    recitedTo: recited ? cue.verse.id : cue.verse.id - 1,
+    uncovered: cue.pass === before.cue?.pass ? before.uncovered : IDLE.uncovered,
+  };
+}
+
 export function isVeiled({ drill, recitedTo, uncovered }: RecitationState, verse: Verse): boolean {
   return !!drill?.recall && rangeHas(drill, verse) && verse.id > recitedTo && !uncovered.includes(verse);
 }

@@ -73,14 +73,14 @@ export const recitation: Strings['recitation'] = {
     removeWarning: 'ستحتاج إلى اتصال للاستماع مرة أخرى.',
     waiting: 'في الانتظار',
     unfinished: 'لم يكتمل',
-    ready: 'تم التنزيل',
+    ready: (size) => (size ? `تم التنزيل، ${size}` : 'تم التنزيل'),
+    play: (name) => `تشغيل ${name}`,
   },
   storage: {
     title: 'التلاوات',
-    chosen: 'تنزيلاتك',
+    chosen: 'السور والأجزاء المنزّلة',
     automatic: 'ما استمعت إليه مؤخرًا',
-    automaticHint: (cap) => `يُحفظ تلقائيًا حتى نحو ${cap}، ويُحذف الأقدم أولًا.`,
+    automaticHint: (size, cap) => `${size} من نحو ${cap}، ويُحذف الأقدم أولًا.`,
     clear: 'مسح ما استمعت إليه مؤخرًا',
-    manage: 'إدارة التنزيلات',
   },
 };

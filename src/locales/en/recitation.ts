@@ -72,14 +72,14 @@ export const recitation = {
     removeWarning: 'It will need a connection to play again.',
     waiting: 'Waiting',
     unfinished: 'Not finished',
-    ready: 'Downloaded',
+    ready: (size: string | null): string => (size ? `Downloaded, ${size}` : 'Downloaded'),
+    play: (name: string): string => `Play ${name}`,
   },
   storage: {
     title: 'Recitation',
-    chosen: 'Your downloads',
+    chosen: 'Downloaded surahs and juz',
     automatic: 'Recently played',
-    automaticHint: (cap: string): string => `Kept automatically, up to about ${cap}. The oldest go first.`,
+    automaticHint: (size: string, cap: string): string => `${size} of about ${cap}. The oldest go first.`,
     clear: 'Clear recently played',
-    manage: 'Manage downloads',
   },
 };

@@ -1,0 +1,1 @@
+export { RecitationDownloadsScreen as default } from '@/features/recitation/downloads-screen';
