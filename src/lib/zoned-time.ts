@@ -24,6 +24,8 @@ export function dateOf(day: Day): CalendarDate {
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
 }
 
+export const FRIDAY = 5;
+
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(day * DAY).getUTCDay();

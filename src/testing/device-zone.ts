@@ -25,3 +25,10 @@ export function withDeviceZone(zone) {
   });
   return (other) => void (env.TZ = other);
 }
+
+// Import this file first, so that expo-localization reports the zone in force, as a phone's does.
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [
+    { timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: true },
+  ],
+}));

@@ -37,7 +37,11 @@ export const prayer: Strings['prayer'] = {
     pair: (first, second) => `${first}، ${second}`,
   },
   views: { label: 'عرض', month: 'الشهر', calculation: 'الحساب', adhan: 'الأذان' },
-  month: { previous: 'الشهر السابق', next: 'الشهر التالي', day: 'اليوم', hijri: 'هجري' },
+  month: {
+    previous: 'الشهر السابق',
+    next: 'الشهر التالي',
+    hijriDate: (day, month) => `${n(day)}/${n(month)} هـ`,
+  },
   method: 'طريقة الحساب',
   usualMethod: 'المعتادة في هذا البلد',
   methods: {
@@ -61,9 +65,11 @@ export const prayer: Strings['prayer'] = {
   shortNightRules: { seventh: 'سُبع الليل', angle: 'بحسب زاوية الشفق' },
   shortNightHint: 'قد يمتد الشفق هنا طوال الليل، وهذه القاعدة تضبط وقتي الفجر والعشاء.',
   offsets: 'التعديل بالدقائق',
+  signed: (value) => (value === 0 ? n(0) : `${value < 0 ? '−' : '+'}${n(Math.abs(value))}`),
   offsetsHint: 'لتوافق المواقيت تقويم مسجدك.',
   location: {
     title: 'الموقع',
+    change: 'تغيير الموقع',
     privacy: 'تُحسب المواقيت على هذا الجهاز، ولا يُرسل موقعك إلى أحد.',
     useMine: 'استخدام موقعي',
     locating: 'جارٍ تحديد موقعك…',

@@ -27,7 +27,11 @@ export const prayer = {
     pair: (first: string, second: string): string => `${first}, ${second}`,
   },
   views: { label: 'Show', month: 'Month', calculation: 'Calculation', adhan: 'Adhan' },
-  month: { previous: 'Previous month', next: 'Next month', day: 'Day', hijri: 'Hijri' },
+  month: {
+    previous: 'Previous month',
+    next: 'Next month',
+    hijriDate: (day: number, month: number): string => `${day}/${month} AH`,
+  },
   method: 'Calculation method',
   usualMethod: 'Usual for this country',
   methods: {
@@ -51,9 +55,11 @@ export const prayer = {
   shortNightRules: { seventh: 'One seventh of the night', angle: 'By twilight angle' },
   shortNightHint: 'This far from the equator, twilight can last all night. This rule limits Fajr and Isha.',
   offsets: 'Adjust by minutes',
+  signed: (value: number): string => (value === 0 ? '0' : `${value < 0 ? '−' : '+'}${Math.abs(value)}`),
   offsetsHint: 'To match the timetable of your mosque.',
   location: {
     title: 'Location',
+    change: 'Change location',
     privacy: 'Times are computed on this device. Your location never leaves it.',
     useMine: 'Use my location',
     locating: 'Finding your location…',

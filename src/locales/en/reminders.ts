@@ -1,1 +1,51 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Reminders',
+  channels: { adhan: 'Adhan', reminders: 'Adhkar and Friday', messages: 'Messages' },
+  adhanHint: 'A notification with the phone’s own sound, at the time of the prayer.',
+  adhanTitle: (prayer: string): string => `Time for ${prayer}`,
+  adhanBody: (time: string, place: string): string => `${time} in ${place}`,
+  routines: {
+    morning: { title: 'Morning adhkar', body: 'Begin the day with the remembrance of Allah.' },
+    evening: { title: 'Evening adhkar', body: 'It is time for the evening remembrances.' },
+    friday: {
+      title: 'Friday reminder',
+      body: 'Read Surah Al-Kahf, send prayers upon the Prophet ﷺ, and make supplication.',
+    },
+  },
+  fridayHint: 'Surah Al-Kahf, prayers upon the Prophet and supplication',
+  time: 'Time',
+  hour: 'Hour',
+  minute: 'Minute',
+  done: 'Done',
+  message: 'Message',
+  messagesHint: 'Something short to read, through the day.',
+  frequency: 'How often',
+  every: (hours: number): string =>
+    hours === 0 ? 'Off' : hours === 1 ? 'Every hour' : `Every ${hours} hours`,
+  from: 'From',
+  until: 'Until',
+  content: 'What to send',
+  types: { remembrance: 'Remembrance', supplication: 'Supplication', hadith: 'Hadith', verse: 'Verse' },
+  keepOneType: 'Keep at least one kind, or switch messages off.',
+  renewal: {
+    all: 'Open the app to keep your reminders',
+    messages: 'Open the app for more messages',
+    body: 'Reminders are set a few days ahead each time you open the app.',
+  },
+  upcoming: {
+    title: 'Scheduled next',
+    preview: 'What the phone app would send next',
+    none: 'Nothing is scheduled.',
+  },
+  obstacles: {
+    browser: 'Only the phone app delivers reminders. This browser will not send them.',
+    denied: 'Notifications are off in system settings',
+    openSettings: 'Open settings',
+    allow: 'Allow notifications',
+    noPlace: 'The adhan needs your location.',
+    muted: (channel: string): string => `“${channel}” notifications are off in system settings`,
+    failed: 'Some reminders could not be scheduled.',
+    inexact: 'The adhan and reminders may come late until you allow this app to set alarms.',
+    allowExact: 'Allow alarms',
+  },
+};
