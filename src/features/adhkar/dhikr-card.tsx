@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/components/appearance';
 import { share } from '@/components/share';
 import { IconButton } from '@/components/ui/button';
-import { Card, TappableCard } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ArabicText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -71,7 +71,7 @@ export function DhikrCard({ dhikr, day, marked, onTap }: Props): ReactElement {
   const spoken = [dhikr.text, translated && dhikr.translation, t.adhkar.remaining(remaining, dhikr.repeat)];
   return (
     <Card style={[styles.card, { borderColor: marked ? colors.gold : colors.card }]}>
-      <TappableCard
+      <Touchable
         testID="dhikr-card"
         label={spoken.filter(Boolean).join('\n')}
         accessibilityHint={t.adhkar.tapToCount}
@@ -88,7 +88,7 @@ export function DhikrCard({ dhikr, day, marked, onTap }: Props): ReactElement {
             {t.adhkar.outOf(dhikr.repeat)}
           </Text>
         </View>
-      </TappableCard>
+      </Touchable>
       <View style={styles.foot}>
         <Source dhikr={dhikr} />
         <FavoriteButton kind="dhikr" refId={dhikr.id} />
@@ -105,7 +105,7 @@ export function DhikrCard({ dhikr, day, marked, onTap }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: Radius.tappable, borderWidth: 1 },
-  face: { gap: Space.md, padding: Space.lg, paddingBottom: Space.sm, boxShadow: 'none', userSelect: 'none' },
+  face: { gap: Space.md, padding: Space.lg, paddingBottom: Space.sm, userSelect: 'none' },
   // The least at which its text keeps a contrast of 4.5.
   done: { opacity: 0.6 },
   counter: {

@@ -37,6 +37,10 @@ export function useCounter(key: string): Counter {
   return useCounters((counters) => counters[key] ?? NEW_COUNTER);
 }
 
+export function useCounterField(key: string, field: 'count' | 'target' | 'rounds'): number {
+  return useCounters((counters) => (counters[key] ?? NEW_COUNTER)[field]);
+}
+
 export function choosePhrase(key: string): void {
   useChoice.update({ current: key });
 }

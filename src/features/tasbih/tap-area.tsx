@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ArabicText, Text } from '@/components/ui/text';
@@ -36,7 +36,8 @@ function Words({ phrase: { text, translation } }: { phrase: Phrase }): ReactElem
 /** All the room between the phrases and the targets counts, so that it can be tapped without looking. */
 export function TapArea({ phrase }: { phrase: Phrase }): ReactElement {
   const t = useLocale();
-  const counter = useCounter(phrase.key);
+  // Only a screen reader needs this, so it waits until the count is drawn.
+  const counter = useDeferredValue(useCounter(phrase.key));
   return (
     <Touchable
       testID="tasbih-tap"
@@ -46,7 +47,7 @@ export function TapArea({ phrase }: { phrase: Phrase }): ReactElement {
       style={styles.area}
     >
       <Words phrase={phrase} />
-      <Ring counter={counter} />
+      <Ring counterKey={phrase.key} />
     </Touchable>
   );
 }

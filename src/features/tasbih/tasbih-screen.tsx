@@ -10,7 +10,7 @@ import { Space } from '@/constants/tokens';
 import { parseWholeNumber } from '@/lib/digits';
 import { useLocale } from '@/locales';
 
-import { MAX_PHRASE_LENGTH, NEW_COUNTER, TARGET } from './counter';
+import { MAX_PHRASE_LENGTH, TARGET } from './counter';
 import { CountersSheet } from './counters-sheet';
 import { EntrySheet } from './entry-sheet';
 import { phraseName } from './phrases';
@@ -19,7 +19,7 @@ import {
   choosePhrase,
   resetCounter,
   setTarget,
-  useCounters,
+  useCounterField,
   useCurrentPhrase,
   usePhrases,
 } from './store';
@@ -37,7 +37,7 @@ function PhraseChips({ current }: { current: string }): ReactElement {
 export function TasbihScreen(): ReactElement {
   const t = useLocale();
   const phrase = useCurrentPhrase();
-  const target = useCounters((counters) => (counters[phrase.key] ?? NEW_COUNTER).target);
+  const target = useCounterField(phrase.key, 'target');
   const [sheet, setSheet] = useState<'target' | 'phrase' | 'counters' | 'reset' | null>(null);
   const [draft, setDraft] = useState('');
   const close = (): void => setSheet(null);
