@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/components/appearance';
 import { share } from '@/components/share';
@@ -54,6 +54,32 @@ function Source({ dhikr }: { dhikr: Dhikr }): ReactElement {
   );
 }
 
+/** It alone shows the press, so that the text stays still while it is read a hundred times. */
+function Counter({
+  remaining,
+  repeat,
+  pressed,
+}: {
+  remaining: number;
+  repeat: number;
+  pressed: boolean;
+}): ReactElement {
+  const t = useLocale();
+  const colors = useColors();
+  const done = remaining === 0;
+  return (
+    <View style={[styles.counter, { backgroundColor: pressed ? colors.recited : colors.selected }]}>
+      {done && <Icon name="checkmark-circle" />}
+      <Text testID="dhikr-remaining" variant="subheading" color={done ? 'text' : 'accent'}>
+        {t.n(remaining)}
+      </Text>
+      <Text variant="small" color={done ? 'text' : 'muted'}>
+        {t.adhkar.outOf(repeat)}
+      </Text>
+    </View>
+  );
+}
+
 interface Props {
   dhikr: Dhikr;
   day: string;
@@ -67,28 +93,24 @@ export function DhikrCard({ dhikr, day, marked, onTap }: Props): ReactElement {
   const colors = useColors();
   const translated = useShowTranslation();
   const remaining = useProgress((progress) => remainingOf(progress, dhikr, day));
-  const done = remaining === 0;
   const spoken = [dhikr.text, translated && dhikr.translation, t.adhkar.remaining(remaining, dhikr.repeat)];
   return (
     <Card style={[styles.card, { borderColor: marked ? colors.gold : colors.card }]}>
-      <Touchable
+      <Pressable
         testID="dhikr-card"
-        label={spoken.filter(Boolean).join('\n')}
+        role="button"
+        aria-label={spoken.filter(Boolean).join('\n')}
         accessibilityHint={t.adhkar.tapToCount}
         onPress={() => onTap(dhikr)}
-        style={[styles.face, done && styles.done]}
+        style={[styles.face, remaining === 0 && styles.done]}
       >
-        <DhikrText dhikr={dhikr} />
-        <View style={[styles.counter, { backgroundColor: colors.selected }]}>
-          {done && <Icon name="checkmark-circle" />}
-          <Text testID="dhikr-remaining" variant="subheading" color={done ? 'text' : 'accent'}>
-            {t.n(remaining)}
-          </Text>
-          <Text variant="small" color={done ? 'text' : 'muted'}>
-            {t.adhkar.outOf(dhikr.repeat)}
-          </Text>
-        </View>
-      </Touchable>
+        {({ pressed }) => (
+          <>
+            <DhikrText dhikr={dhikr} />
+            <Counter remaining={remaining} repeat={dhikr.repeat} pressed={pressed} />
+          </>
+        )}
+      </Pressable>
       <View style={styles.foot}>
         <Source dhikr={dhikr} />
         <FavoriteButton kind="dhikr" refId={dhikr.id} />
