@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type ViewInstance } from 'react-native';
 
@@ -43,6 +44,7 @@ export function Reader({ adhkar, linked, day }: Props): ReactElement {
   const cards = useRef(new Map<Dhikr, ViewInstance | null>());
   const placed = useRef(false);
 
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => useLastCategory.update({ lastCategory: category }), [category]);
 
   function show(dhikr: Dhikr | undefined, animated = !still): void {
