@@ -1,13 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-import { Database } from 'node-sqlite3-wasm';
-
-function adhkarSlugs(): string[] {
-  const db = new Database('generated/adhkar.db', { readOnly: true });
-  const rows = db.all('SELECT slug FROM adhkar_category');
-  db.close();
-  return rows.map(({ slug }) => String(slug));
-}
+import { readColumn } from '../content/built';
 
 /** The path of each route file, such as "/" or "/adhkar/[slug]". */
 export function routePatterns(): string[] {
@@ -17,7 +10,8 @@ export function routePatterns(): string[] {
 }
 
 export function routePaths(): string[] {
+  const slugs = readColumn('adhkar', 'adhkar_category', 'slug');
   return routePatterns().flatMap((pattern) =>
-    pattern.includes('[slug]') ? adhkarSlugs().map((slug) => pattern.replace('[slug]', slug)) : pattern,
+    pattern.includes('[slug]') ? slugs.map((slug) => pattern.replace('[slug]', slug)) : pattern,
   );
 }
