@@ -38,3 +38,7 @@ export function currentLocale(): Locale {
 export function useHasLocale(): boolean {
   return useLocaleStore(({ locale }) => locale !== null);
 }
+
+export function onLocaleChange(callback: () => void): () => void {
+  return useLocaleStore.subscribe(callback);
+}

@@ -69,6 +69,9 @@ export class File extends Entry {
   get lastModified() {
     return this.exists ? fs.statSync(this.path).mtimeMs : null;
   }
+  writeSync(bytes) {
+    fs.writeFileSync(this.path, bytes);
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }

@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/screen';
-import { useLocale } from '@/locales';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title={useLocale().common.tabs.index}>
-      {null}
-    </Screen>
-  );
-}
+export { HomeScreen as default } from '@/features/home/home-screen';

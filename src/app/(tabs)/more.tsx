@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/screen';
-import { useLocale } from '@/locales';
-
-export default function Route(): ReactElement {
-  return (
-    <Screen tab title={useLocale().common.tabs.more}>
-      {null}
-    </Screen>
-  );
-}
+export { MoreScreen as default } from '@/features/more/more-screen';

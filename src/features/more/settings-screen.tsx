@@ -72,8 +72,8 @@ export function SettingsScreen(): ReactElement {
         )}
       </Group>
       <Group label={words.mushaf}>
-<ReaderSettings />
-</Group>
+        <ReaderSettings />
+      </Group>
       <NavRow
         icon="location-outline"
         title={t.prayer.location.title}

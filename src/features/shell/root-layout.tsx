@@ -1,5 +1,5 @@
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
 import { DockContext } from '@/components/screen';
 import { notify, ToastHost } from '@/components/toast';
@@ -22,6 +22,20 @@ function SavedTroubleNotice(): null {
   return null;
 }
 
+/** On a phone a tapped notification is waiting; in a browser the first screen's own files go first. */
+const SERVICES_DELAY_MS = process.env.EXPO_OS === 'web' ? 1000 : 0;
+const loadServices = (): Promise<{ Services: ComponentType }> => import('./services');
+
+function LateServices(): ReactNode {
+  const [loaded, setLoaded] = useState<{ Services: ComponentType }>();
+  useEffect(() => {
+    // A browser that has lost its connection goes without them until the next start.
+    const timer = setTimeout(() => loadServices().then(setLoaded, () => undefined), SERVICES_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return loaded ? <loaded.Services /> : null;
+}
+
 function App(): ReactElement {
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
@@ -31,6 +45,7 @@ function App(): ReactElement {
       </DockContext>
       <ToastHost />
       <SavedTroubleNotice />
+      <LateServices />
     </AppearanceProvider>
   );
 }

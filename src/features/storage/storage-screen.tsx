@@ -15,7 +15,12 @@ export function StorageScreen(): ReactElement {
   return (
     <Screen title={t.storage.title}>
       <PageStorage />
-      <NavRow icon="reader-outline" title={t.tafsir.library} detail={t.common.megabytes(tafsirBytes)} onPress={() => router.push('/tafsir')} />
+      <NavRow
+        icon="reader-outline"
+        title={t.tafsir.library}
+        detail={t.common.megabytes(tafsirBytes)}
+        onPress={() => router.push('/tafsir')}
+      />
       <AudioStorage />
     </Screen>
   );

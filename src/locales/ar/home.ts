@@ -1,3 +1,3 @@
 import type { Strings } from '../en';
 
-export const home: Strings['home'] = {};
+export const home: Strings['home'] = { resume: 'تابع من حيث توقفت' };

@@ -1,3 +1,3 @@
 import type { Strings } from '../en';
 
-export const storage: Strings['storage'] = {};
+export const storage: Strings['storage'] = { title: 'التنزيلات والتخزين' };

@@ -1,1 +1,46 @@
-export const more = {};
+export const more = {
+  sections: { learn: 'Read and listen', prayer: 'Prayer', app: 'The app' },
+  settings: {
+    title: 'Settings',
+    language: 'Language',
+    languages: { device: 'As on the device', ar: 'العربية', en: 'English' },
+    nightMode: 'Night mode',
+    nightModes: { off: 'Off', on: 'On', auto: 'Auto' },
+    autoHint: 'Auto is dark from sunset to sunrise. Until a location is set, it follows the device.',
+    reading: 'Reading',
+    mushaf: 'Mushaf',
+    showTranslation: 'Show the English translation',
+    fontSize: 'Font size',
+  },
+  about: {
+    title: 'About',
+    version: (version: string): string => `Version ${version}`,
+    promise: 'Free, with no account, ads or tracking. What you save, and where you are, stay on this device.',
+    uses: {
+      quranText: 'Quran text and layout',
+      translation: 'Translation',
+      pages: 'Page images',
+      recitation: 'Recitation',
+      adhkar: 'Adhkar',
+      hadith: 'Hadith',
+      tafsir: 'Tafsir',
+      listening: 'Lectures and radio',
+      prayer: 'Prayer times',
+      design: 'Fonts and icons',
+    },
+    terms: {
+      mit: 'MIT licence',
+      ofl: 'SIL Open Font Licence',
+      ccBy: 'CC BY 4.0',
+      quranJson:
+        'Names both CC BY 4.0 and CC BY-SA 4.0. Tanzil’s translations are reported as non-commercial.',
+      madina: 'Names both ISC and the Waqf licence 2.0',
+      pages: 'The images belong to the Complex. Quran.com’s projects ask for non-profit use.',
+      streamed: 'No stated licence. Streamed or downloaded by you, never bundled.',
+      educational: 'For educational and research use',
+      unstated: 'No stated licence',
+    },
+    modelLabelled:
+      'The choice of Quranic supplications, prophets’ prayers and story passages, the matching of references to supplications, and the Arabic city names are model-labelled. The sacred texts themselves come from the sources above.',
+  },
+};

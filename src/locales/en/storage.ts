@@ -1,1 +1,1 @@
-export const storage = {};
+export const storage = { title: 'Downloads and storage' };
