@@ -1,15 +1,14 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ArabicText, Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { Space } from '@/constants/tokens';
+import { Motion, Space } from '@/constants/tokens';
 import { useShowTranslation } from '@/features/settings/store';
 import { useLocale } from '@/locales';
 
-import { phraseName, type Phrase } from './phrases';
+import type { Phrase } from './phrases';
 import { Ring } from './ring';
-import { tap, useCounter } from './store';
+import { tap } from './store';
 
 function Words({ phrase: { text, translation } }: { phrase: Phrase }): ReactElement {
   const translated = useShowTranslation();
@@ -33,25 +32,27 @@ function Words({ phrase: { text, translation } }: { phrase: Phrase }): ReactElem
   );
 }
 
-/** All the room between the phrases and the targets counts, so that it can be tapped without looking. */
+/**
+ * All the room between the phrases and the targets counts, so that it can be tapped without looking.
+ * It has no label: a screen reader reads its text, and a label with the count would redraw it on every tap.
+ */
 export function TapArea({ phrase }: { phrase: Phrase }): ReactElement {
   const t = useLocale();
-  // Only a screen reader needs this, so it waits until the count is drawn.
-  const counter = useDeferredValue(useCounter(phrase.key));
   return (
-    <Touchable
+    <Pressable
       testID="tasbih-tap"
-      label={`${phraseName(t, phrase)}: ${t.tasbih.standing(counter)}`}
+      role="button"
       accessibilityHint={t.tasbih.tapToCount}
       onPress={() => tap(phrase.key)}
-      style={styles.area}
+      style={({ pressed }) => [styles.area, pressed && styles.pressed]}
     >
       <Words phrase={phrase} />
       <Ring counterKey={phrase.key} />
-    </Touchable>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: 'center', gap: Space.md, userSelect: 'none' },
+  pressed: { opacity: Motion.pressedOpacity },
 });
