@@ -48,6 +48,7 @@ export function instantAt(zone: string, day: Day, minute: number): number {
   const wall = day * DAY + minute * MINUTE;
   const byEarlierOffset = wall - zoneOffset(zone, wall - DAY);
   const byLaterOffset = wall - zoneOffset(zone, wall + DAY);
+  if (byEarlierOffset === byLaterOffset) return byEarlierOffset;
   const showsIt = (instant: number): boolean => instant + zoneOffset(zone, instant) === wall;
   return [byEarlierOffset, byLaterOffset].find(showsIt) ?? byEarlierOffset;
 }

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.row,
     overflow: 'hidden',
   },
-  dates: { flexWrap: 'wrap', alignContent: 'center', columnGap: Space.sm },
+  dates: { flexWrap: 'wrap', alignContent: 'center', columnGap: Space.sm, paddingVertical: Space.sm },
   edge: { position: 'absolute', insetInlineStart: 0, top: 0, bottom: 0, width: 3 },
   time: { fontVariant: ['tabular-nums'] },
   note: { paddingHorizontal: Space.md, paddingVertical: Space.xs },

@@ -115,15 +115,11 @@ export function MonthTable({ place }: { place: Place }): ReactElement {
         <View aria-hidden style={styles.head}>
           <View style={styles.date} />
           {MOMENTS.map((moment) => (
-            <Text
-              key={moment}
-              {...CELL}
-              color="muted"
-              adjustsFontSizeToFit
-              style={[styles.cell, styles.name]}
-            >
-              {t.prayer.names[moment]}
-            </Text>
+            <View key={moment} style={styles.cell}>
+              <Text {...CELL} color="muted" style={styles.name}>
+                {t.prayer.names[moment]}
+              </Text>
+            </View>
           ))}
         </View>
         <View role="list">
@@ -148,9 +144,10 @@ const styles = StyleSheet.create({
   table: { padding: 0, borderRadius: Radius.card, overflow: 'hidden' },
   head: { flexDirection: 'row', paddingVertical: Space.sm },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: Space.xs, borderTopWidth: 1 },
-  date: { flex: 1.3 },
-  cell: { flex: 1 },
-  name: { fontSize: 11 },
+  date: { flex: 1.45 },
+  cell: { flex: 1, minWidth: 0 },
+  // On the narrowest phones, a long name borrows room from the short ones beside it.
+  name: { alignSelf: 'center', width: 64, maxWidth: 64, fontSize: 11, fontWeight: '400' },
   time: { fontSize: 13, fontVariant: ['tabular-nums'] },
   light: { fontWeight: '400' },
 });

@@ -27,7 +27,7 @@ function Obstacle({ text, action }: Props): ReactElement {
     <Card fill="selected" style={[styles.card, { borderColor: colors.gold }]}>
       <View style={styles.words}>
         <Icon name={action ? 'notifications-off-outline' : 'phone-portrait-outline'} />
-        <Text role={action ? 'alert' : undefined} style={styles.text}>
+        <Text variant="label" role={action ? 'alert' : undefined} style={styles.text}>
           {text}
         </Text>
       </View>

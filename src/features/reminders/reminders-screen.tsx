@@ -84,8 +84,8 @@ function MessageSettings(): ReactElement {
 export function RemindersScreen(): ReactElement {
   const words = useLocale().reminders;
   return (
-    <Screen settings title={words.title}>
-      <DeliveryNotice />
+    // At the foot, the notice is in view from every switch and moves none of them.
+    <Screen settings title={words.title} footer={<DeliveryNotice />}>
       <Group label={words.channels.reminders}>
         {ROUTINES.map((routine) => (
           <RoutineRows key={routine} routine={routine} />
@@ -99,6 +99,6 @@ export function RemindersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  routine: { gap: Space.xs },
+  routine: { gap: Space.sm },
   types: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
 });

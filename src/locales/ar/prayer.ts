@@ -40,7 +40,7 @@ export const prayer: Strings['prayer'] = {
   month: {
     previous: 'الشهر السابق',
     next: 'الشهر التالي',
-    hijriDate: (day, month) => `${n(day)}/${n(month)} هـ`,
+    hijriDate: (day, month) => `${n(day)}\u200f/${n(month)} هـ`,
   },
   method: 'طريقة الحساب',
   usualMethod: 'المعتادة في هذا البلد',
