@@ -28,6 +28,7 @@ test('killed while a note is typed, the bookmark keeps what was typed', async ({
     await expect(page.getByTestId(`mushaf-page-${100 + index}`).getByTestId('text-page')).toBeVisible();
     await longPress(page, 195, 420);
     await page.getByRole('button', { name: 'Bookmark', exact: true }).click();
+    await page.getByRole('button', { name: 'Add a note' }).click();
     await page.getByRole('textbox').pressSequentially(`${index} ${note.slice(0, length)}`);
     await page.close();
   }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { readColumn } from '../../scripts/content/built';
-import { routePatterns } from '../../scripts/web/routes';
+import { listRoutes } from '../../scripts/web/routes';
 import { expect } from './test';
 
 export { default as SAVED } from '../../src/testing/saved-1.0.0.json';
@@ -16,7 +16,7 @@ const PARAMETERS = {
   '/lectures/series': `?id=${readColumn('catalog', 'lecture_series', 'id')[0]}`,
 };
 
-export const ROUTES = routePatterns().map((pattern) => pattern.replace('[slug]', 'morning'));
+export const ROUTES = listRoutes().map(({ pattern }) => pattern.replace('[slug]', 'morning'));
 
 /** Every route, with parameters that show content. */
 export const SCREENS = ROUTES.map((route) => route + (PARAMETERS[route] ?? ''));

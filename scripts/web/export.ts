@@ -5,7 +5,8 @@ import { buildSync } from 'esbuild';
 
 import { sha256 } from '../content/sources';
 import { runExpo } from '../expo';
-import { routePaths } from './routes';
+import { chunksOf } from './chunks';
+import { listRoutes, pathsOf } from './routes';
 
 // The worker copies the whole export, so it waits until the app has started.
 const REGISTER_WORKER =
@@ -26,14 +27,27 @@ function writeServiceWorker(): void {
   });
 }
 
+/**
+ * A static host rewrites no address, so each route gets a page. The page loads the route's scripts ahead of
+ * the entry: a route that has to fetch them suspends, and React then holds it back for 300 ms.
+ */
+function writeRoutePages(page: string): void {
+  const [entryTag = '', entryPath] = /<script src="([^"]*\/entry-[^"]+)"/.exec(page) ?? [];
+  const entryBundle = readFileSync(`dist${entryPath}`, 'utf8');
+  for (const route of listRoutes()) {
+    const chunks = new Set(route.files.flatMap((file) => chunksOf(entryBundle, file)));
+    const tags = [...chunks].map((chunk) => `<script src="${chunk}" defer></script>`).join('');
+    for (const path of pathsOf(route)) {
+      mkdirSync(`dist${path}`, { recursive: true });
+      writeFileSync(`dist${path}/index.html`, page.replace(entryTag, tags + entryTag));
+    }
+  }
+}
+
 runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
 const page = readFileSync('dist/index.html', 'utf8').replace('</body>', `${REGISTER_WORKER}</body>`);
 writeFileSync('dist/index.html', page);
 writeServiceWorker();
 
-// A static host rewrites no address, so each route gets a page of its own.
 writeFileSync('dist/404.html', page);
-for (const route of routePaths()) {
-  mkdirSync(`dist${route}`, { recursive: true });
-  writeFileSync(`dist${route}/index.html`, page);
-}
+writeRoutePages(page);
