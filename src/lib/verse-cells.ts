@@ -3,6 +3,8 @@ import { toArabicDigits } from './digits';
 /** What takes room on a line of the Mushaf: a word with its pause sign, an ornament, or the verse's number. */
 export interface VerseCell {
   text: string;
+  /** The pause sign that stands above the word's end. */
+  sign?: string;
   /** Counted from 0, as word timings count. Null for an ornament or the number. */
   word: number | null;
 }
@@ -16,7 +18,7 @@ export function verseCells(text: string, ayah: number): VerseCell[] {
   let words = 0;
   for (const token of text.split(' ')) {
     const previous = cells.at(-1);
-    if (previous && PAUSE_SIGN.test(token)) previous.text += token;
+    if (previous && PAUSE_SIGN.test(token)) previous.sign = (previous.sign ?? '') + token;
     else cells.push({ text: token, word: ORNAMENT.test(token) ? null : words++ });
   }
   return [...cells, { text: `\u06DD${toArabicDigits(ayah)}`, word: null }];

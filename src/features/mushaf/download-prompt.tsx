@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Space } from '@/constants/tokens';
 import { useLocale } from '@/locales';
 
 import { pagesInView, useReader, useReaderState } from './reader';
@@ -25,4 +26,4 @@ export function DownloadPrompt(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ prompt: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ prompt: { alignSelf: 'center', marginTop: Space.sm } });

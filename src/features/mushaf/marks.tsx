@@ -121,7 +121,8 @@ function VerseCover({ verse, geometry, inView }: Omit<Props, 'page'> & { verse: 
           flush
           testID={inView ? `verse-veil-${verse.key}` : undefined}
           bands={bandsOf(geometry, (cell) => cell.verse === verse && cell.word !== null)}
-          fill={colors.selected}
+          fill={colors.card}
+          underline={colors.divider}
         />
       )}
       {number && (

@@ -52,6 +52,7 @@ function PageArea(): ReactElement {
   return (
     // Pages and their geometry have physical sides in either language.
     <DirectedView
+      testID="page-area"
       direction="ltr"
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0 && layout.height > 0) setRoom({ width: layout.width, height: layout.height });

@@ -70,7 +70,9 @@ function useMountedLeaves(leaf: number, lastLeaf: number): number[] {
 function scrollBy(camera: Camera, by: number, extent: Extent): void {
   'worklet';
   const { scale, x, y } = viewportOf(camera);
-  setViewport(camera, confined({ scale, x, y: y - by }, extent));
+  const next = confined({ scale, x, y: y - by }, extent);
+  // Setting a value would also stop a glide that is under way.
+  if (next.x !== x || next.y !== y) setViewport(camera, next);
 }
 
 /** The leaves side by side, the next one to the left, with every gesture on them. */

@@ -35,7 +35,7 @@ export function PrintedText({ content, frame, onGeometry }: Props): ReactElement
       return placeLine(line.cells, edges, top + index * lineHeight, top + (index + 1) * lineHeight);
     });
     setFitted(lines);
-    onGeometry({ cells, height: lines.length * lineHeight });
+    onGeometry({ cells, height: top + lines.length * lineHeight });
   });
 
   return (

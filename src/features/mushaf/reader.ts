@@ -110,10 +110,11 @@ export function createReader(start: Destination, perLeaf: 1 | 2): Reader {
 
     // Following needs no flag: the page follows for as long as the verse being left is in view.
     follow: () =>
-      useRecitation.subscribe(({ verse, drill }, before) => {
+      useRecitation.subscribe(({ verse, drill, status }, before) => {
         if (!verse || (verse === before.verse && drill === before.drill)) return;
         const state = store.getState();
-        const began = !before.verse || drill !== before.drill;
+        // A drill that comes back, paused, as the app starts must not take the reader from the page asked for.
+        const began = status !== 'paused' && (!before.verse || drill !== before.drill);
         const followed = !!before.verse && isInView(state, before.verse.page);
         if (!began && !followed) return;
         // The recitation saves the position itself. Verses that the user is picking or acting on stay marked.
@@ -127,6 +128,9 @@ export function createReader(start: Destination, perLeaf: 1 | 2): Reader {
       store.setState({ marked: null });
       if (marked && status === 'paused' && !drill) playFrom(marked);
       else togglePlay(marked ?? firstOn(pagesInView(state)[0] ?? state.page));
+      // Resuming shows what is resumed.
+      const { verse } = useRecitation.getState();
+      if (status === 'paused' && verse && !isInView(state, verse.page)) show(verse, 'opened');
     },
   };
 }

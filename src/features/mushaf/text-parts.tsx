@@ -11,6 +11,10 @@ import type { PageCell } from './page-content';
 
 /** Half of the space between two words, in ems. As padding it also keeps Android from clipping their strokes. */
 const HALF_SPACE = 0.11;
+/** The font leaves more room above its letters than below, so they are raised to the middle of a band. */
+const LIFT = 0.16;
+/** In ems. The font sets a pause sign so high that it would touch the line above, so it is drawn apart and lower. */
+const Sign = { drop: 0.28, reach: 0.92, room: 0.2 } as const;
 const RTL = directed('rtl');
 
 /** Quranic script at an exact size: the page has already taken the user's font size into account. */
@@ -25,17 +29,30 @@ export function Ink({
     fontSize: size,
     lineHeight: size * (Script.quran.leading + 0.4),
     paddingHorizontal: size * HALF_SPACE,
+    transform: [{ translateY: -size * LIFT }],
     color: accent ? colors.accent : colors.text,
   };
   return <Text {...RTL.props} allowFontScaling={false} {...rest} style={[styles.ink, font, style]} />;
 }
 
 export function Words({ cells, size }: { cells: PageCell[]; size: number }): ReactNode {
-  return cells.map(({ text, word }, index) => (
-    <Ink key={index} size={size} accent={word === null}>
-      {text}
-    </Ink>
-  ));
+  return cells.map(({ text, sign, word }, index) => {
+    const ink = (
+      <Ink key={index} size={size} accent={word === null}>
+        {text}
+      </Ink>
+    );
+    if (!sign) return ink;
+    const place = { top: size * Sign.drop, left: -size * Sign.reach, width: 2 * size };
+    return (
+      <View key={index} style={{ paddingLeft: size * Sign.room }}>
+        {ink}
+        <Ink size={size} accent style={[styles.placed, place]}>
+          {`\u00A0${sign}\u00A0`}
+        </Ink>
+      </View>
+    );
+  });
 }
 
 interface TitleProps {
@@ -69,7 +86,7 @@ export function SurahTitle({ surah, width, height, size }: TitleProps): ReactEle
           ))}
         </G>
       </Svg>
-      <Ink size={size * 0.85} accent style={[styles.name, { top: (height - size * 2.3) / 2 }]}>
+      <Ink size={size * 0.85} accent style={[styles.placed, { top: (height - size * 2.25) / 2 }]}>
         {`سورة ${surahByNumber(surah).name.ar}`}
       </Ink>
     </View>
@@ -79,5 +96,5 @@ export function SurahTitle({ surah, width, height, size }: TitleProps): ReactEle
 const styles = StyleSheet.create({
   ink: { fontFamily: Script.quran.fontFamily, flexShrink: 0, writingDirection: 'rtl', textAlign: 'center' },
   title: { alignItems: 'center' },
-  name: { position: 'absolute' },
+  placed: { position: 'absolute' },
 });

@@ -29,7 +29,7 @@ export function TopBar(): ReactElement {
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.title}>
           {surahs}
         </Text>
-        <Text variant="caption" color="muted" testID="page-details">
+        <Text variant="caption" color="muted" testID="page-details" style={styles.details}>
           {details}
         </Text>
       </View>
@@ -42,7 +42,7 @@ export function TopBar(): ReactElement {
         <Text variant="strong" role="heading" numberOfLines={1}>
           {surahs}
         </Text>
-        <Text variant="caption" color="muted" testID="page-details">
+        <Text variant="caption" color="muted" testID="page-details" style={styles.details}>
           {details}
         </Text>
       </View>
@@ -65,12 +65,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
-    gap: Space.sm,
+    gap: Space.xs,
     width: '100%',
     maxWidth: Size.content + 4 * Space.xxl,
     paddingHorizontal: Space.sm,
     paddingVertical: Space.xs,
   },
   head: { paddingHorizontal: Space.md, paddingTop: Space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingStart: Space.xs },
+  details: { fontWeight: '400' },
 });

@@ -5,6 +5,10 @@ import type { Stage } from './stage';
 
 const LINES = 15;
 const MARGIN = 10;
+/** For the pause signs above the first line. */
+const HEADROOM = 10;
+/** Of the line's width. A line that would need wider spaces is centred. */
+const MAX_SPACE = 0.06;
 /** The width of a line in ems. At this size half of the lines are a little stretched, and half narrowed. */
 const LINE_EMS = 17.6;
 const MAX_STRETCH = 1.12;
@@ -22,13 +26,14 @@ export interface TextFrame {
 
 /** How a text page with the printed lines stands in its slot. */
 export function textFrame(page: number, lineCount: number, { slotWidth, height, scrolls }: Stage): TextFrame {
-  const width = Math.floor(Math.min(slotWidth - 2 * MARGIN, scrolls ? Infinity : height / Aspect.least));
-  const lineHeight = clamp(height, width * Aspect.least, width * Aspect.most) / LINES;
+  const room = height - HEADROOM;
+  const width = Math.floor(Math.min(slotWidth - 2 * MARGIN, scrolls ? Infinity : room / Aspect.least));
+  const lineHeight = clamp(room, width * Aspect.least, width * Aspect.most) / LINES;
   const scale = isOpeningPage(page) ? OPENING_SCALE : 1;
   return {
     width,
     left: (slotWidth - width) / 2,
-    top: Math.max(0, (height - lineCount * lineHeight * scale) / 2),
+    top: HEADROOM + Math.max(0, (room - lineCount * lineHeight * scale) / 2),
     lineHeight: lineHeight * scale,
     fontSize: (width / LINE_EMS) * scale,
   };
@@ -47,8 +52,12 @@ export interface SetLine {
 export function setLine(widths: number[], frameWidth: number, centered: boolean): SetLine {
   const natural = widths.reduce((sum, width) => sum + width, 0);
   const stretch = Math.min(frameWidth / natural, centered ? 1 : MAX_STRETCH);
-  const width = centered ? natural : frameWidth / stretch;
-  const space = (width - natural) / Math.max(1, widths.length - 1);
+  const spaces = Math.max(1, widths.length - 1);
+  const space = Math.min(
+    (frameWidth / stretch - natural) / spaces,
+    frameWidth * MAX_SPACE * (centered ? 0.1 : 1),
+  );
+  const width = natural + space * (widths.length - 1);
 
   const start = (frameWidth + width * stretch) / 2;
   let run = -space / 2;

@@ -18,6 +18,14 @@ const SLOP = 10;
 /** How much of a drag past a cover the page follows. */
 const RESISTANCE = 0.2;
 
+/** What a drag does, and where the camera was when it began. */
+interface Drag {
+  turning: boolean;
+  x: number;
+  y: number;
+  position: number;
+}
+
 /** Points are in the coordinates of the leaf, whatever the zoom. These run on the JavaScript thread. */
 export interface PageActions {
   onTurn(by: number): void;
@@ -34,8 +42,9 @@ export function usePageGestures(
   lastLeaf: number,
   { onTurn, onTap, onHold, onHoldMove, onHoldEnd, onZoom }: PageActions,
 ): ComposedGesture {
-  const drag = useSharedValue({ turning: false, x: 0, y: 0, position: 0 });
+  const drag = useSharedValue<Drag | null>(null);
   const pinch = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const pinching = useSharedValue(false);
   /** A platform may count a drag from where it was recognised, so the finger's own start is kept. */
   const down = useSharedValue({ x: 0, y: 0 });
 
@@ -50,6 +59,7 @@ export function usePageGestures(
     onActivate: (event) => {
       'worklet';
       const [across, along] = [event.x - down.get().x, event.y - down.get().y];
+      if (pinching.get()) return drag.set(null);
       const { scale, x, y } = viewportOf(camera);
       const least = farthest(scale, extent);
       // A zoomed page is panned first, and turns only from its edge.
@@ -60,6 +70,7 @@ export function usePageGestures(
     onUpdate: (event) => {
       'worklet';
       const start = drag.get();
+      if (!start) return;
       const [across, along] = [event.x - down.get().x, event.y - down.get().y];
       if (start.turning) {
         const leaf = camera.leaf.get();
@@ -73,7 +84,9 @@ export function usePageGestures(
     },
     onDeactivate: (event) => {
       'worklet';
-      if (drag.get().turning) {
+      const start = drag.get();
+      if (!start) return;
+      if (start.turning) {
         const leaf = camera.leaf.get();
         const by = event.canceled ? 0 : turnOf(event.x - down.get().x, event.velocityX, extent.width);
         if (by === 0 || leaf + by < 0 || leaf + by > lastLeaf) return glide(camera.position, leaf);
@@ -90,6 +103,10 @@ export function usePageGestures(
   const zoom = usePinchGesture({
     onActivate: (event) => {
       'worklet';
+      // iOS lets the first finger's drag go on when a second finger lands.
+      drag.set(null);
+      pinching.set(true);
+      glide(camera.position, camera.leaf.get());
       const point = toLeaf(viewportOf(camera), event.focalX, event.focalY);
       pinch.set({ scale: camera.scale.get() / event.scale, x: point.x, y: point.y });
       scheduleOnRN(onZoom);
@@ -100,6 +117,10 @@ export function usePageGestures(
       if (event.numberOfPointers < 2) return;
       const start = pinch.get();
       setViewport(camera, pinned(start, event.focalX, event.focalY, start.scale * event.scale, extent));
+    },
+    onFinalize: () => {
+      'worklet';
+      pinching.set(false);
     },
   });
 

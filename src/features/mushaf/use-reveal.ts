@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { useRecitation } from '@/features/recitation/state';
 
-import type { PlacedCell } from './geometry';
+import type { Box, PlacedCell } from './geometry';
 import { isRecitedWord } from './marks';
 import { isInView, useReader, type ReaderState } from './reader';
-import { slotLeft, type Stage } from './stage';
-import { glideViewport, viewportOf, type Camera } from './use-camera';
-import { revealing, type Extent, type Viewport } from './viewport';
+import { leafOf, slotLeft, type Stage } from './stage';
+import { glideViewport, goToLeaf, viewportOf, type Camera } from './use-camera';
+import { revealing, type Extent } from './viewport';
 
 /** The word to keep in sight: the start of a marked verse, or else the word being recited. */
 function targetOf(state: ReaderState): PlacedCell | undefined {
@@ -19,38 +20,46 @@ function targetOf(state: ReaderState): PlacedCell | undefined {
   );
 }
 
+/** Brings a box into sight, unless the one before it was out of sight too: the user has scrolled away. */
+function bringIntoSight(camera: Camera, leaf: number, box: Box, before: Box | null, extent: Extent): void {
+  'worklet';
+  goToLeaf(camera, leaf);
+  const view = viewportOf(camera);
+  const next = revealing(view, box, extent);
+  if (next && !(before && revealing(view, before, extent))) glideViewport(camera, next);
+}
+
 /** Scrolls a zoomed or tall page after the recitation, or to the verse that a link marks. */
 export function useReveal(camera: Camera, stage: Stage, extent: Extent): void {
   const reader = useReader();
   useEffect(() => {
     let last: PlacedCell | undefined;
-
-    /** Null if the cell is in sight already. */
-    function viewportFor(cell: PlacedCell): Viewport | null {
-      const shift = slotLeft(stage, cell.verse.page);
-      const view = viewportOf(camera);
-      const next = revealing(view, { ...cell, left: cell.left + shift, right: cell.right + shift }, extent);
-      return next.x === view.x && next.y === view.y ? null : next;
-    }
+    const onLeaf = ({ verse, left, right, top, bottom }: PlacedCell): Box => {
+      const shift = slotLeft(stage, verse.page);
+      return { left: left + shift, right: right + shift, top, bottom };
+    };
 
     function reveal(): void {
       const state = reader.getState();
       const [target, before] = [targetOf(state), last];
+      const sameVerse = !!target && target.verse === before?.verse;
       // Between two words the marker rests, and the view must not return to the verse's start.
-      const resting = target?.verse === before?.verse && !state.marked && !useRecitation.getState().words;
-      if (target === before || resting) return;
+      if (target === before || (sameVerse && !state.marked && !useRecitation.getState().words)) return;
       last = target;
       if (!target || state.holding || state.sheet) return;
-      // Someone who has scrolled away within a verse is left there until the next one.
-      if (before?.verse === target.verse && target.word !== 0 && viewportFor(before)) return;
-      const next = viewportFor(target);
-      if (next) glideViewport(camera, next);
+      const previous = before && sameVerse && target.word ? onLeaf(before) : null;
+      scheduleOnUI(
+        bringIntoSight,
+        camera,
+        leafOf(state.page, stage.perLeaf),
+        onLeaf(target),
+        previous,
+        extent,
+      );
     }
 
-    const scrolls = (): boolean => extent.contentHeight > extent.height + 1 || camera.scale.get() > 1;
-    const update = (): void => void (scrolls() && reveal());
-    update();
-    const stops = [useRecitation.subscribe(update), reader.subscribe(update)];
+    reveal();
+    const stops = [useRecitation.subscribe(reveal), reader.subscribe(reveal)];
     return () => stops.forEach((stop) => stop());
   }, [reader, camera, stage, extent]);
 }

@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 92,
+    flexBasis: 88,
     minWidth: '14%',
     alignItems: 'center',
     justifyContent: 'center',

@@ -65,16 +65,17 @@ export function turnOf(dragged: number, velocity: number, width: number): number
   return turns && Math.sign(reach) === Math.sign(dragged) ? Math.sign(dragged) : 0;
 }
 
-/** The viewport that shows a box: unchanged along each axis on which it already does. */
-export function revealing(view: Viewport, box: Box, extent: Extent): Viewport {
-  const { scale, x, y } = view;
-  const fits = (from: number, to: number, offset: number, room: number): boolean =>
-    from * scale + offset >= -1 && to * scale + offset <= room + 1;
+/** The viewport that shows a box, moved only along an axis on which it does not. Null if it shows already. */
+export function revealing({ scale, x, y }: Viewport, box: Box, extent: Extent): Viewport | null {
+  'worklet';
+  const across = box.left * scale + x >= -1 && box.right * scale + x <= extent.width + 1;
+  const down = box.top * scale + y >= -1 && box.bottom * scale + y <= extent.height + 1;
+  if (across && down) return null;
   return confined(
     {
       scale,
-      x: fits(box.left, box.right, x, extent.width) ? x : extent.width * 0.9 - box.right * scale,
-      y: fits(box.top, box.bottom, y, extent.height) ? y : extent.height * 0.15 - box.top * scale,
+      x: across ? x : extent.width * 0.9 - box.right * scale,
+      y: down ? y : extent.height * 0.15 - box.top * scale,
     },
     extent,
   );
