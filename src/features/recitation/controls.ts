@@ -8,7 +8,7 @@ import {
 import { verseLabel } from '@/features/quran/labels';
 import { recordPlace } from '@/features/quran/places';
 import type { Verse } from '@/lib/quran';
-import { currentLocale } from '@/locales';
+import { currentLocale, onLocaleChange } from '@/locales';
 import { faultOf, type DownloadFault } from '@/platform/files/types';
 
 import { WHOLE_QURAN, type Drill } from './drill';
@@ -185,6 +185,8 @@ useRecitation.subscribe((state, before) => {
   // A timer that ran out during a pause has done its work.
   else if (sleep && sleep.at > silentSince && sleep.at <= Date.now()) setSleepTimer(null);
 });
+
+onLocaleChange(report);
 
 usePreferences.subscribe(({ reciter }, before) => {
   const { cue } = useRecitation.getState();

@@ -9,6 +9,9 @@ import {
   type Track,
 } from './playlist-types';
 
+/** An element takes a little longer than this from `play()` to its first sample. */
+const HEAD_START_MS = 60;
+
 export async function preparePlaylist(): Promise<void> {}
 
 function silentFile(durationMs: number): LocalFile {
@@ -28,6 +31,7 @@ export function openPlaylist<Tag>({ onStatus, onFailure }: PlaylistEvents<Tag>):
   let index = 0;
   let wanted = true;
   let speed = 1;
+  let headStart: ReturnType<typeof setTimeout> | undefined;
   let patience: ReturnType<typeof setTimeout> | undefined;
 
   function current(): HTMLAudioElement | undefined {
@@ -63,11 +67,41 @@ export function openPlaylist<Tag>({ onStatus, onFailure }: PlaylistEvents<Tag>):
     // The system also pauses and resumes elements: for a call, or when headphones are pulled.
     for (const type of ['play', 'pause']) whileCurrent(type, () => followSystem(audio));
     for (const type of ['playing', 'timeupdate', 'loadeddata']) whileCurrent(type, report);
+    whileCurrent('timeupdate', () => planHeadStart(audio));
     return audio;
+  }
+
+  function following(): HTMLAudioElement | undefined {
+    const track = tracks[index + 1];
+    return track && loaded.get(track);
+  }
+
+  /** Starts the next element so that it sounds as this one ends. If the timer is late, "ended" starts it. */
+  function planHeadStart(audio: HTMLAudioElement): void {
+    clearTimeout(headStart);
+    if (audio.paused || !audio.duration) return;
+    const leftMs = ((audio.duration - audio.currentTime) * 1000) / speed;
+    // A refusal comes again, and is handled, when the track's turn comes.
+    headStart = setTimeout(
+      () =>
+        following()
+          ?.play()
+          .catch(() => undefined),
+      leftMs - HEAD_START_MS,
+    );
+  }
+
+  function cancelHeadStart(): void {
+    clearTimeout(headStart);
+    const next = following();
+    if (!next || next.paused) return;
+    next.pause();
+    next.currentTime = 0;
   }
 
   function followSystem(audio: HTMLAudioElement): void {
     if (audio.ended) return;
+    if (audio.paused) cancelHeadStart();
     wanted = !audio.paused;
     report();
   }
@@ -97,7 +131,12 @@ export function openPlaylist<Tag>({ onStatus, onFailure }: PlaylistEvents<Tag>):
   }
 
   function goTo(target: number): void {
-    if (!current()?.ended) current()?.pause();
+    clearTimeout(headStart);
+    const left = current();
+    if (left && !left.ended) {
+      left.pause();
+      left.currentTime = 0;
+    }
     index = target;
     applyWanted();
     keepLoaded(tracks.slice(index, index + 2));
@@ -107,6 +146,7 @@ export function openPlaylist<Tag>({ onStatus, onFailure }: PlaylistEvents<Tag>):
 
   function setPlaying(playing: boolean): void {
     wanted = playing;
+    cancelHeadStart();
     applyWanted();
     report();
   }
@@ -134,11 +174,13 @@ export function openPlaylist<Tag>({ onStatus, onFailure }: PlaylistEvents<Tag>):
       return tracks.at(-1)?.tag ?? null;
     },
     seek(positionMs) {
+      cancelHeadStart();
       const audio = current();
       if (audio) audio.currentTime = positionMs / 1000;
     },
     setSpeed(next) {
       speed = next;
+      cancelHeadStart();
       for (const audio of loaded.values()) audio.playbackRate = next;
     },
     describe(text) {
@@ -146,6 +188,7 @@ export function openPlaylist<Tag>({ onStatus, onFailure }: PlaylistEvents<Tag>):
     },
     close() {
       listening.abort();
+      clearTimeout(headStart);
       clearTimeout(patience);
       keepLoaded([]);
       for (const track of tracks.splice(0)) track.release();
