@@ -11,18 +11,23 @@ async function attach(name: string, response: Response | undefined): Promise<voi
   const bytes = new Uint8Array(await response.arrayBuffer());
   const { sqlite, db } = await ready;
   const { capi, wasm } = sqlite;
-  db.exec({ sql: "ATTACH ':memory:' AS ?", bind: [name] });
+  const memory = wasm.allocFromTypedArray(bytes);
+  const load = (into: Database, schema: string, flags: number): unknown =>
+    into.checkRc(capi.sqlite3_deserialize(into, schema, memory, bytes.length, bytes.length, flags));
+
+  // Once attached, a file that is no database fails every statement of the connection, DETACH too.
+  const trial = new sqlite.oo1.DB(':memory:');
   try {
-    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY;
-    db.checkRc(
-      capi.sqlite3_deserialize(db, name, wasm.allocFromTypedArray(bytes), bytes.length, bytes.length, flags),
-    );
-    // Left attached, a file that is no database would fail the queries of every other volume.
-    db.exec(`SELECT count(*) FROM "${name}".sqlite_schema`);
+    load(trial, 'main', capi.SQLITE_DESERIALIZE_READONLY);
+    trial.exec('SELECT count(*) FROM sqlite_schema');
+    db.exec({ sql: "ATTACH ':memory:' AS ?", bind: [name] });
   } catch (error) {
-    db.exec({ sql: 'DETACH ?', bind: [name] });
+    wasm.dealloc(memory);
     throw error;
+  } finally {
+    trial.close();
   }
+  load(db, name, capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY);
 }
 
 const drafts = new Map<number, Database>();
