@@ -12,6 +12,8 @@ const SAME_LETTER: Record<string, string> = {
   ھ: 'ه',
   ە: 'ه',
   ک: 'ك',
+  ڪ: 'ك',
+  ں: 'ن',
 };
 const VARIANTS = new RegExp(`[${Object.keys(SAME_LETTER).join('')}]`, 'g');
 

@@ -18,12 +18,13 @@ export const FIRST = '!"#$%&\'()+ABCDEFGHIJKLMNOPQRSTUVWXYZ,./@_';
 /** Stands for a letter of another script, and ends every key. */
 export const BREAK = '~';
 
-/** Splitting on it leaves words at even places and what parts them at odd ones. */
-const BETWEEN_WORDS = /([^\p{L}\p{N}\p{M}\p{Cf}'`‘’]+)/u;
+/** An end-of-verse sign takes its number with it. */
+const BETWEEN_WORDS = /\u06DD\p{N}*|[^\p{L}\p{N}\p{M}\p{Cf}'`‘’]+/u;
 
 /** A text's words as a search compares them. Unlike `foldText`, it keeps the hamza's seat. */
-export function searchWords(text: string): string[] {
-  return text
+export function searchWords(text: string, script: Script): string[] {
+  // In English the sign ﷺ is dropped, so that "the Prophet said" is found. In Arabic it is its four words.
+  return (script === 'latin' ? text.replaceAll('ﷺ', '') : text)
     .normalize('NFKC')
     .split(BETWEEN_WORDS)
     .flatMap((word) =>
@@ -47,11 +48,11 @@ function encode(word: string, script: Script): string {
 const REMEMBERED_WORDS = 30_000;
 const remembered: Record<Script, Map<string, string>> = { arabic: new Map(), latin: new Map() };
 
-function wordKey(word: string, script: Script): string {
+export function pieceKey(word: string, script: Script): string {
   const known = remembered[script];
   let key = known.get(word);
   if (key === undefined) {
-    key = searchWords(word)
+    key = searchWords(word, script)
       .map((folded) => encode(folded, script))
       .join('');
     if (known.size >= REMEMBERED_WORDS) known.clear();
@@ -60,12 +61,25 @@ function wordKey(word: string, script: Script): string {
   return key;
 }
 
-/** The text cut at its spaces, and the key of each piece. A piece without letters has an empty key. */
-export function keyedPieces(text: string, script: Script): { pieces: string[]; keys: string[] } {
-  const pieces = text.split(/[ \n]/);
-  return { pieces, keys: pieces.map((piece) => wordKey(piece, script)) };
+/** A text cut at each space or line break. */
+export function piecesOf(text: string): string[] {
+  return text.split(/[ \n]/);
+}
+
+/** The key of each piece. That of a piece without letters is empty. */
+export function pieceKeys(text: string, script: Script): string[] {
+  return piecesOf(text).map((piece) => pieceKey(piece, script));
 }
 
 export function searchKey(text: string, script: Script): string {
-  return keyedPieces(text, script).keys.join('') + BREAK;
+  return pieceKeys(text, script).join('') + BREAK;
+}
+
+/** One character for each piece, giving the length of its key, for a key that was made from another spelling. */
+export function packLengths(keys: string[]): string {
+  return keys.map((key) => key.length.toString(36)).join('');
+}
+
+export function unpackLengths(packed: string): number[] {
+  return [...packed].map((length) => parseInt(length, 36));
 }

@@ -55,12 +55,15 @@ export function plainText(source: string): string {
     .join('\n');
 }
 
-/** Joins neighbours that repeat one text. It throws unless the rows are every verse, once and in order. */
+/** Makes plain entries, joining neighbours that repeat one text. It throws unless the rows are every verse, once and in order. */
 export function createGrouper(): { add(row: SourceRow): Entry | null; end(): Entry } {
   let open: Entry | null = null;
+  let lastSource = '';
   return {
     /** Gives the entry that this row closes, if any. */
-    add({ verse, text }) {
+    add({ verse, text: source }) {
+      const text = open && source === lastSource ? open.text : plainText(source);
+      lastSource = source;
       if (verse.id !== (open?.to.id ?? 0) + 1) throw new Error(`Verse ${verse.key} is out of place`);
       const closed = open?.text === text ? null : open;
       // Tazkirul Quran fills the unexplained end of a surah with the next surah's opening; that end gets none.

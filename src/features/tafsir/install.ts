@@ -6,7 +6,7 @@ import { storeVolume, type Draft, type SqlValue } from '@/platform/database';
 import { contentAddress, DownloadError, receiveFile, type ReceivedFile } from '@/platform/files';
 
 import { BOOKS, downloadSize, type TafsirBook, type TafsirId } from './books';
-import { createGrouper, plainText, readRows, type Entry } from './entries';
+import { createGrouper, readRows, type Entry } from './entries';
 import { TAFSIR_SCHEMA, volumeName } from './volume';
 
 export interface Progress {
@@ -77,13 +77,9 @@ function insert(run: Draft['run'], table: string, rows: SqlValue[][]): Promise<v
 }
 
 async function write(run: Draft['run'], entries: Entry[], script: Script): Promise<void> {
-  const rows = entries.map(({ from, to, text }) => [from.id, to.id, plainText(text)] as const);
-  const keys = rows.map(([id, , text]) => [id, searchKey(text, script)]);
-  await insert(
-    run,
-    'tafsir_entry',
-    rows.map((row) => [...row]),
-  );
+  const texts = entries.map(({ from, to, text }) => [from.id, to.id, text]);
+  const keys = entries.map(({ from, text }) => [from.id, searchKey(text, script)]);
+  await insert(run, 'tafsir_entry', texts);
   await insert(run, 'tafsir_search', keys);
 }
 

@@ -84,6 +84,13 @@ function setProgress(id: TafsirId, progress: Progress | undefined): void {
   if (step(running[id]) !== step(progress)) useShelf.setState({ running: { ...running, [id]: progress } });
 }
 
+/** Removes a title's files, of every format version. */
+async function removeFiles(id: TafsirId, except?: string): Promise<void> {
+  for (const { name } of await listStored()) {
+    if (name.startsWith(volumePrefix(id)) && name !== except) await removeStored(name);
+  }
+}
+
 export async function downloadTafsir(id: TafsirId): Promise<void> {
   if (controllers.has(id)) return;
   const controller = new AbortController();
@@ -93,6 +100,7 @@ export async function downloadTafsir(id: TafsirId): Promise<void> {
   let failure: Failure | undefined;
   try {
     const { installTafsir } = await import('./install');
+    await removeFiles(id, volumeName(id));
     await installTafsir(id, { signal: controller.signal, onProgress: (now) => setProgress(id, now) });
   } catch (error) {
     const fault = faultOf(error);
@@ -108,9 +116,8 @@ export function cancelDownload(id: TafsirId): void {
   controllers.get(id)?.abort();
 }
 
-/** Removes the title's files of every format version. */
 export async function deleteTafsir(id: TafsirId): Promise<void> {
-  for (const { name } of await listStored()) if (name.startsWith(volumePrefix(id))) await removeStored(name);
+  await removeFiles(id);
   useFailures.update({ [id]: undefined });
   await refresh();
 }
