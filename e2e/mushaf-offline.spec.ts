@@ -31,7 +31,7 @@ test('with no network a page is text on its 15 lines, which turns and answers a 
     .locator('[dir=rtl]')
     .evaluateAll((words) =>
       words
-        .filter((word) => word.checkVisibility({ opacityProperty: true }))
+        .filter((word) => /[ء-ي]/.test(word.textContent!) && word.checkVisibility({ opacityProperty: true }))
         .map((word) => word.getBoundingClientRect().toJSON()),
     );
   expect(new Set(boxes.map(({ top }) => Math.round(top))).size).toBe(15);

@@ -75,14 +75,25 @@ test('a full disk stops the download with that cause', async () => {
 test('a page on screen goes ahead of the queue', async () => {
   memoryFiles.answer = (url) => ({ body: PNG, delay: numberOf(url) < 500 ? NEVER : undefined });
   void downloadAllPages();
-  const { result } = await renderHook(() => usePageImage(500, true));
+  const { result } = await renderHook(() => usePageImage(500, true, true));
   await waitFor(() => expect(result.current.uri).toBe('memory:pages/500.png'));
   pausePageDownload();
 });
 
+test('a neighbour that failed tries again when it is turned to', async () => {
+  memoryFiles.answer = () => null;
+  const { result, rerender } = await renderHook((inView) => usePageImage(51, true, inView), {
+    initialProps: false,
+  });
+  await waitFor(() => expect(result.current.lacking).toBe(true));
+  memoryFiles.answer = () => ({ body: PNG });
+  await rerender(true);
+  await waitFor(() => expect(result.current).toMatchObject({ uri: 'memory:pages/051.png', lacking: false }));
+});
+
 test('a stored image that cannot be drawn is dropped, and text takes its place', async () => {
   memoryFiles.stored.set('pages/050.png', { bytes: PNG, savedAt: 0 });
-  const { result } = await renderHook(() => usePageImage(50, true));
+  const { result } = await renderHook(() => usePageImage(50, true, true));
   await waitFor(() => expect(result.current).toMatchObject({ uri: 'memory:pages/050.png', uncached: false }));
   await act(() => result.current.reject());
   expect(result.current).toMatchObject({ uri: null, uncached: true, lacking: true });

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLoaded } from '@/components/loaded';
 import { notify } from '@/components/toast';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,6 +12,7 @@ import { PAGE_COUNT } from '@/lib/quran';
 import { currentLocale, useLocale } from '@/locales';
 
 import { ALL_PAGES_BYTES } from './addresses';
+import { loadPage } from './page-content';
 import {
   countStoredPages,
   deleteAllPages,
@@ -53,6 +55,9 @@ export function PageStorage(): ReactElement {
     if (!running) countStoredPages().catch(reportFailure);
   }, [running]);
 
+  // A build without word boxes never shows the images, so it does not offer them.
+  const unusable = useLoaded(loadPage, 1).data?.hasBoxes === false;
+
   const { count, bytes } = stored ?? { count: 0, bytes: 0 };
   const remaining = t.common.megabytes((ALL_PAGES_BYTES * (PAGE_COUNT - count)) / PAGE_COUNT);
   const size = running ? download.remaining(remaining) : t.common.megabytes(bytes);
@@ -69,7 +74,12 @@ export function PageStorage(): ReactElement {
         </Text>
       )}
       {running && <Button kind="secondary" icon="pause" label={download.pause} onPress={pausePageDownload} />}
-      {!running && count < PAGE_COUNT && (
+      {unusable && (
+        <Text variant="small" color="muted">
+          {t.common.contentAbsent.hint}
+        </Text>
+      )}
+      {!running && !unusable && count < PAGE_COUNT && (
         <Button
           icon={fault ? 'refresh' : 'download-outline'}
           label={fault ? t.common.retry : download.start(remaining)}

@@ -75,7 +75,7 @@ export function Page({ page, stage, inView, sharp }: Props): ReactElement {
   const wantsImage = useReaderPreferences(({ view }) => view === 'image') && content?.hasBoxes !== false;
   const brightness = useReaderPreferences((preferences) => preferences.nightBrightness);
   const ink = { opacity: useScheme() === 'dark' ? brightness / 100 : 1 };
-  const { uri, uncached, lacking, reject } = usePageImage(page, wantsImage);
+  const { uri, uncached, lacking, reject } = usePageImage(page, wantsImage, inView);
   const [drawnUri, setDrawnUri] = useState<string>();
   const [textGeometry, setTextGeometry] = useState<Geometry>();
 

@@ -20,10 +20,20 @@ const UNKNOWN: PageImageState = { uri: null, uncached: false, lacking: false };
 const LACKING: PageImageState = { uri: null, uncached: true, lacking: true };
 
 /** A page's image, from the cache or else the network. `reject` drops a stored file that cannot be drawn. */
-export function usePageImage(page: number, wanted: boolean): PageImageState & { reject: () => void } {
+export function usePageImage(
+  page: number,
+  wanted: boolean,
+  inView: boolean,
+): PageImageState & { reject: () => void } {
   const [state, setState] = useState(UNKNOWN);
   const [failed, setFailed] = useState(false);
   const [attempt, setAttempt] = useState(0);
+  const [wasInView, setWasInView] = useState(inView);
+  // A page that failed as a neighbour tries again when it is turned to.
+  if (inView !== wasInView) {
+    setWasInView(inView);
+    if (inView && failed) setAttempt(attempt + 1);
+  }
 
   useEffect(() => {
     if (!wanted) return;
