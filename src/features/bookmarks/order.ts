@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import * as z from 'zod/mini';
 
 import { verseByKey, type Verse } from '@/lib/quran';
@@ -16,8 +17,8 @@ export const useBookmarkList = createSavedStore({
 
 /** The bookmarked verses: newest first, or as they come in the Mushaf. */
 export function sortBookmarks(all: Record<string, Bookmark>, order: BookmarkOrder): Verse[] {
-  return Object.entries(all)
-    .map(([key, { createdAt }]) => ({ verse: verseByKey(key), time: order === 'date' ? createdAt : 0 }))
+  return Object.keys(all)
+    .map((key) => ({ verse: verseByKey(key), time: order === 'date' ? all[key]!.createdAt : 0 }))
     .sort((a, b) => b.time - a.time || a.verse.id - b.verse.id)
     .map(({ verse }) => verse);
 }
@@ -27,8 +28,8 @@ const NONE: Record<string, Bookmark> = {};
 /** The bookmarked verses in the user's order. While no list is `shown` there are none, and changes cost nothing. */
 export function useBookmarkedVerses(shown = true): Verse[] {
   const order = useBookmarkList((list) => list.order);
-  return sortBookmarks(
-    useBookmarks((all) => (shown ? all : NONE)),
-    order,
-  );
+  const all = useBookmarks((saved) => (shown ? saved : NONE));
+  // Sorting thousands must not hold up a keystroke in a note.
+  const settled = useDeferredValue(all);
+  return sortBookmarks(settled === NONE ? all : settled, order);
 }

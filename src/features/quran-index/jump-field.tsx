@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { startTransition, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SearchField } from '@/components/ui/field';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -11,6 +11,7 @@ import { useLocale } from '@/locales';
 import { describeLimit, describeTarget } from './describe';
 import { Badge, IndexRow } from './index-row';
 import { resolveJump, type Target } from './jump';
+import { prepareNames } from './names';
 import { openTarget } from './open';
 import { OtherName } from './part-rows';
 
@@ -52,14 +53,22 @@ function Result({ target, best, onOpen }: ResultProps): ReactElement {
   );
 }
 
+interface Props {
+  /** Whether the screen has taken away what stood below the field. */
+  alone: boolean;
+  onActiveChange: (active: boolean) => void;
+}
+
 /** The field and its results. It keeps its own text, so that a keystroke redraws nothing else. */
-export function JumpField({ onActiveChange }: { onActiveChange: (active: boolean) => void }): ReactElement {
+export function JumpField({ alone, onActiveChange }: Props): ReactElement {
   const t = useLocale();
   const [text, setText] = useState('');
+  const { height } = useWindowDimensions();
+  const active = cleanTyped(text) !== '';
   const { targets, limit } = resolveJump(text);
   const change = (next: string): void => {
     setText(next);
-    onActiveChange(cleanTyped(next) !== '');
+    startTransition(() => onActiveChange(cleanTyped(next) !== ''));
   };
   const open = (target: Target | undefined): void => {
     if (!target) return;
@@ -68,7 +77,8 @@ export function JumpField({ onActiveChange }: { onActiveChange: (active: boolean
     change('');
   };
   return (
-    <View style={styles.field}>
+    // Unmounting the list is slow, so the first results push it out of sight and it goes after they are painted.
+    <View style={[styles.field, active && !alone && { minHeight: height }]}>
       <SearchField
         testID="jump-input"
         label={t.quranIndex.jump}
@@ -77,6 +87,7 @@ export function JumpField({ onActiveChange }: { onActiveChange: (active: boolean
         blurOnSubmit={false}
         maxLength={LONGEST_TEXT}
         value={text}
+        onFocus={prepareNames}
         onChangeText={change}
         onSubmitEditing={() => open(limit ? undefined : targets[0])}
       />
@@ -89,7 +100,7 @@ export function JumpField({ onActiveChange }: { onActiveChange: (active: boolean
         // Keyed by place in the list: changing a row's words costs less than mounting a row.
         <Result key={index} target={target} best={index === 0 && !limit} onOpen={open} />
       ))}
-      {!limit && targets.length === 0 && cleanTyped(text) !== '' && (
+      {active && !limit && targets.length === 0 && (
         <Text variant="small" color="muted" style={styles.note}>
           {t.quranIndex.examples}
         </Text>

@@ -41,6 +41,16 @@ interface Entry {
 let entries: Entry[] | undefined;
 let kursi: Spelling[] | undefined;
 
+/** Spells every name once. Call it ahead of the first query. */
+export function prepareNames(): Entry[] {
+  entries ??= SURAHS.map(({ number, name: { ar, en }, meaning }) => ({
+    own: [ar, en].map(spellingOf),
+    other: (OTHER_NAMES[number] ?? []).map(spellingOf),
+    meaning: withoutThe(meaning),
+  }));
+  return entries;
+}
+
 const closest = (typed: Spelling, names: Spelling[]): number =>
   Math.min(...names.map((name) => mismatch(typed, name)));
 
@@ -57,17 +67,12 @@ export interface SurahMatch {
 
 /** The surahs that a name may mean, likeliest first and then in Mushaf order. */
 export function findSurahs(name: string): SurahMatch[] {
-  entries ??= SURAHS.map(({ number, name: { ar, en }, meaning }) => ({
-    own: [ar, en].map(spellingOf),
-    other: (OTHER_NAMES[number] ?? []).map(spellingOf),
-    meaning: withoutThe(meaning),
-  }));
   const typed = spellingOf(name);
   const english = withoutThe(name);
   // The first letters of a second name prove little: "الله" begins "اللهب".
   const isShort = typed.written.at(-1)!.length < 4;
   const otherCost = (cost: number): number => (isShort && cost > 0 ? Infinity : cost + COST.otherName);
-  const matches = entries
+  const matches = prepareNames()
     .map(({ own, other, meaning }, index) => ({
       surah: index + 1,
       cost: Math.min(closest(typed, own), otherCost(closest(typed, other)), meaningCost(english, meaning)),

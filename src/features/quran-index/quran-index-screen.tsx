@@ -68,7 +68,7 @@ export function QuranIndexScreen(): ReactElement {
         title={t.common.tabs.quran}
         header={
           <>
-            <JumpField onActiveChange={setJumping} />
+            <JumpField alone={jumping} onActiveChange={setJumping} />
             {!jumping && (
               <>
                 <View style={styles.places}>

@@ -39,8 +39,8 @@ export function spellingOf(text: string): Spelling {
 const VOWELS = 'aeiu';
 /** Letters that writers add or leave out freely. */
 const WEAK = `${VOWELS}hاء`;
-/** Pairs that stand for one Arabic letter in different countries: Kawthar and Kausar, Dhariyat and Zariyat. */
-const NEAR = 'ts st dz zd sz zs jg gj kg gk';
+/** Letters that stand for one Arabic letter in different countries: Kawthar and Kausar, Dhariyat and Zariyat. */
+const NEAR: Record<string, string> = { t: 's', s: 'tz', z: 'sd', d: 'z', j: 'g', g: 'jk', k: 'g' };
 const COST = {
   sameSound: 0.1,
   vowel: 0.3,
@@ -57,7 +57,7 @@ const gapCost = (letter: string): number => (WEAK.includes(letter) ? COST.weak :
 function changeCost(a: string, b: string): number {
   if (a === b) return 0;
   if (VOWELS.includes(a) && VOWELS.includes(b)) return COST.vowel;
-  return NEAR.includes(a + b) ? COST.near : COST.typo;
+  return NEAR[a]?.includes(b) ? COST.near : COST.typo;
 }
 
 /** Edit distance with swaps, in which the changes usual in transliteration are cheap. Infinite past `most`. */
