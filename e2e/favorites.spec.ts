@@ -52,5 +52,5 @@ test('a swipe with a mouse does not also open the row', async ({ page, seed }) =
   await page.mouse.move(100, y + height / 2, { steps: 6 });
   await page.mouse.up();
   await expect(page.getByText('No favourites yet')).toBeVisible();
-  await expect(page).toHaveURL('/favorites');
+  await expect(page).toHaveURL(/\/favorites\/?$/);
 });

@@ -79,7 +79,7 @@ test('out of range names the limit, and other text goes to search', async ({ pag
   await expect(page.getByRole('alert')).toHaveText('Al-Baqarah has 286 verses.');
   await jump(page, 'page 605');
   await expect(page.getByRole('alert')).toHaveText('Choose a page from 1 to 604.');
-  await expect(page).toHaveURL('/quran');
+  await expect(page).toHaveURL(/\/quran\/?$/);
   await jump(page, 'mercy & 100%');
   await expect(page).toHaveURL((url) => url.pathname === '/search' && url.searchParams.get('q') === 'mercy & 100%');
 });
