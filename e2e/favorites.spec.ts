@@ -3,7 +3,9 @@ import { touchDrag } from './support/touch-drag';
 
 test.use({ hasTouch: true });
 
-const favorite = (kind: string, refId: number) => ({ [`${kind}:${refId}`]: { kind, refId, createdAt: refId } });
+const favorite = (kind: string, refId: number) => ({
+  [`${kind}:${refId}`]: { kind, refId, createdAt: refId },
+});
 
 test('a supplication and a hadith show their text and open their own screens', async ({ page, seed }) => {
   needsMirror();

@@ -6,7 +6,7 @@ import { useLoaded } from '@/components/loaded';
 import { SwipeToDelete } from '@/components/swipe-to-delete';
 import { ArabicText, EnglishText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { Space } from '@/constants/tokens';
+import { Space, Type } from '@/constants/tokens';
 import { favoriteKey, removeFavorite, type Favorite } from '@/features/favorites/store';
 import { useShowTranslation } from '@/features/settings/store';
 import { useLocale } from '@/locales';
@@ -17,7 +17,7 @@ function Excerpt({ arabic, english }: Pick<Preview, 'arabic' | 'english'>): Reac
   // A hadith's Arabic opens with its chain of narrators, so its translation tells it apart sooner.
   if (useShowTranslation() && english) {
     return (
-      <EnglishText color="muted" numberOfLines={2}>
+      <EnglishText color="muted" numberOfLines={2} style={Type.small}>
         {english}
       </EnglishText>
     );

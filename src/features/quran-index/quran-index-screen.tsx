@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
@@ -36,10 +36,7 @@ export function QuranIndexScreen(): ReactElement {
   const [openJuz, setOpenJuz] = useState<number[]>([]);
   const [editing, setEditing] = useState<Verse | null>(null);
 
-  // The list is empty for a moment between tabs. The tap is answered at once, and the list starts again
-  // from one batch instead of mounting as many rows as the last tab had.
-  const wanted = jumping ? null : tab;
-  const shown = useDeferredValue(wanted) === wanted ? wanted : null;
+  const shown = jumping ? null : tab;
   const rows = useRows(shown, openJuz);
 
   const toggleJuz = (juz: number): void =>
@@ -63,6 +60,8 @@ export function QuranIndexScreen(): ReactElement {
   return (
     <>
       <ListScreen
+        // A list estimates rows from those it has measured, so one shared by the tabs jumps while it scrolls.
+        key={tab}
         tab
         testID="quran-index"
         title={t.common.tabs.quran}
