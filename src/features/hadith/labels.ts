@@ -22,7 +22,7 @@ export function numbersOf({ number, lastNumber }: Hadith): string {
 
 /** A hadith opens with its chain, which would fill a preview. This starts near the first mention of the Prophet. */
 export function arabicPreview(text: string): string {
-  const flat = text.replaceAll('\n', ' ');
+  const flat = text.replace(/\n| ـ /g, ' ');
   const chain = flat.slice(0, Math.max(0, flat.indexOf(BLESSING))).split(' ');
   const skipped = chain.slice(0, -WORDS_BEFORE_BLESSING).join(' ').length;
   return (skipped > 0 ? '…' : '') + flat.slice(skipped, skipped + PREVIEW_LENGTH);

@@ -69,4 +69,4 @@ export function StoryScreen({ id }: { id: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ verse: { gap: Space.xs, padding: Space.sm } });
+const styles = StyleSheet.create({ verse: { gap: Space.sm, padding: Space.sm, paddingTop: Space.md } });

@@ -39,6 +39,7 @@ export function openStream(request: StreamRequest, onReading: (reading: StreamRe
   let loaded = false;
   /** Where the player is on its way to. Until it is there, its own position is the wrong one. */
   let target = request.startAt > 0 ? request.startAt : null;
+  // It plays while it loads, since a browser may load nothing otherwise, so the start must not be heard.
   player.muted = target !== null;
 
   const fail = (): void => void (closed || onReading({ phase: 'failed' }));
@@ -104,6 +105,7 @@ export function openStream(request: StreamRequest, onReading: (reading: StreamRe
     seek(position) {
       target = position;
       if (loaded) seekTo(position);
+      else player.muted = true;
     },
     close() {
       closed = true;
