@@ -4,7 +4,10 @@ import { expect, needsMirror, test } from './support/test';
 test.describe('Bukhari', () => {
   needsMirror();
 
-  test('a book leads through its chapters to a hadith, with no request leaving the app', async ({ page, remote }) => {
+  test('a book leads through its chapters to a hadith, with no request leaving the app', async ({
+    page,
+    remote,
+  }) => {
     await page.goto('/hadith');
     await page.getByRole('button', { name: /^Belief/ }).click();
     await page.getByLabel('Find a chapter').fill(' BROTHER like');
@@ -63,7 +66,10 @@ if (mirror === null) {
   });
 }
 
-test('a story is read offline, without Bukhari, and its passage opens in the Mushaf', async ({ page, remote }) => {
+test('a story is read offline, without Bukhari, and its passage opens in the Mushaf', async ({
+  page,
+  remote,
+}) => {
   const volumes = [];
   page.on('request', (request) => request.url().endsWith('.db') && volumes.push(request.url()));
   await page.goto('/stories');

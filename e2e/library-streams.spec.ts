@@ -18,11 +18,16 @@ async function watchSound(page: Page) {
   });
   return () =>
     page.evaluate(() =>
-      [...window.played].filter((media) => !media.paused && !media.muted && media.currentTime > 0).map(({ src }) => src),
+      [...window.played]
+        .filter((media) => !media.paused && !media.muted && media.currentTime > 0)
+        .map(({ src }) => src),
     );
 }
 
-test('a slow station buffers, plays, gives way to the next, and goes on while one browses', async ({ page, remote }) => {
+test('a slow station buffers, plays, gives way to the next, and goes on while one browses', async ({
+  page,
+  remote,
+}) => {
   const sounding = await watchSound(page);
   let answer;
   const held = new Promise((resolve) => (answer = resolve));
@@ -52,7 +57,10 @@ for (const [refusal, refuse] of Object.entries({
   'a cut connection': (response) => response.destroy(),
   'a web page': (response) => response.writeHead(200, { 'content-type': 'text/html' }).end('<p>Sign in</p>'),
 })) {
-  test(`a station that answers with ${refusal} is unavailable until a retry works`, async ({ page, remote }) => {
+  test(`a station that answers with ${refusal} is unavailable until a retry works`, async ({
+    page,
+    remote,
+  }) => {
     remote.on(STATIONS, (response) => serveLive(response, 120));
     const recover = remote.on(STATIONS, refuse);
     await page.goto('/radio');
@@ -64,7 +72,10 @@ for (const [refusal, refuse] of Object.entries({
   });
 }
 
-test('a station that stalls shows buffering, and is unavailable after its silence', async ({ page, remote }) => {
+test('a station that stalls shows buffering, and is unavailable after its silence', async ({
+  page,
+  remote,
+}) => {
   remote.on(STATIONS, (response) => serveLive(response, 4));
   await page.goto('/radio');
   const station = page.getByTestId('stream-radio-mix');
@@ -106,7 +117,11 @@ test('a sermon seeks, resumes there after a restart, and ends as finished', asyn
   await expect(sermon).toContainText('Finished');
 });
 
-test('a lecture that stalls and is then refused keeps its place for the retry', async ({ page, remote, seed }) => {
+test('a lecture that stalls and is then refused keeps its place for the retry', async ({
+  page,
+  remote,
+  seed,
+}) => {
   await seed({ listened: { 'sermon-alzakah': { position: 70, finished: false } } });
   remote.on(RECORDINGS, serveRecording(120));
   const waiting = [];

@@ -20,7 +20,13 @@ const lecture = {
   live: false,
   duration: 600,
 };
-const station = { id: 'station', url: 'https://radio.invalid/mix', title: named('Mix'), live: true, duration: 0 };
+const station = {
+  id: 'station',
+  url: 'https://radio.invalid/mix',
+  title: named('Mix'),
+  live: true,
+  duration: 0,
+};
 
 const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const native = () => device.players.at(-1);
@@ -221,4 +227,12 @@ test('times show hours only when there are some', () => {
     '1:04:05',
     '10:00:00',
   ]);
+});
+
+test('the player follows a change of language', async () => {
+  reset('ios');
+  await listen(station, 1);
+  await loadLocale('ar');
+  expect(shown().subtitle).toBe('بث مباشر');
+  await loadLocale('en');
 });

@@ -7,7 +7,7 @@ import {
   type SoundState,
 } from '@/features/player/now-playing';
 import { clamp } from '@/lib/numbers';
-import { currentLocale } from '@/locales';
+import { currentLocale, onLocaleChange } from '@/locales';
 import { openStream, type OpenStream, type StreamReading } from '@/platform/audio/stream';
 import { contentAddress } from '@/platform/files/address';
 
@@ -31,11 +31,17 @@ function describe(stream: Stream, status: PlayStatus): SoundState {
   return { status, title: streamTitle(t, stream), subtitle };
 }
 
+function report(): void {
+  const { stream, status } = useStream.getState();
+  if (stream) reportSound(owner, describe(stream, status));
+}
+
+onLocaleChange(report);
+
 function show(status: PlayStatus): void {
-  const { stream, status: before } = useStream.getState();
-  if (!stream || status === before) return;
+  if (status === useStream.getState().status) return;
   useStream.setState({ status });
-  reportSound(owner, describe(stream, status));
+  report();
 }
 
 /** Saves the position, if it is at least `distance` seconds from the saved one. */
