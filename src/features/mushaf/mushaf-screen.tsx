@@ -9,6 +9,7 @@ import { useColors } from '@/components/appearance';
 import { BadLink } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { DirectedView } from '@/components/ui/direction';
+import { prepareRecitation } from '@/features/recitation/controls';
 import { useLocale } from '@/locales';
 
 import { BottomBar } from './bottom-bar';
@@ -78,6 +79,7 @@ function ReaderScreen({ destination }: { destination: Destination }): ReactEleme
   useEffect(() => open(), [linkKey]);
   useEffect(() => reader.follow(), [reader]);
   useEffect(resumePageDownload, []);
+  useEffect(prepareRecitation, []);
 
   const frame = {
     backgroundColor: colors.page,
