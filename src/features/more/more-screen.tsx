@@ -25,6 +25,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen tab title={t.common.tabs.more}>
       <Section>
+        <Row href="/search" icon="search" title={t.search.title} fill="selected" />
         <Row href="/favorites" icon="heart" title={t.favorites.title} fill="selected" />
       </Section>
       <Section label={sections.learn}>
