@@ -7,9 +7,13 @@ import { Screen } from '@/components/screen';
 import { useToday } from '@/components/use-today';
 import { cleanTyped } from '@/lib/digits';
 import { useLocale } from '@/locales';
+import { openVolume } from '@/platform/database';
 
 import { categoryHref, loadCategoryAdhkar } from './queries';
 import { Reader } from './reader';
+
+// The database opens while the screen first renders. If it fails, the query tries again and reports.
+openVolume('adhkar').catch(() => undefined);
 
 type Param = string | string[] | undefined;
 

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollViewInstance, type ViewInstance } from 'react-native';
 
 import { useReducedMotion } from '@/components/appearance';
@@ -24,6 +24,8 @@ import {
 import type { Dhikr } from './queries';
 import { TextSheet } from './text-sheet';
 
+const FIRST_VIEW_CARDS = 4;
+
 interface Props {
   adhkar: [Dhikr, ...Dhikr[]];
   /** The card that a link names. */
@@ -42,7 +44,12 @@ export function Reader({ adhkar, linked, day }: Props): ReactElement {
   const taps = useRef<Dhikr[]>([]);
   const scroller = useRef<ScrollViewInstance>(null);
   const cards = useRef(new Map<Dhikr, ViewInstance | null>());
-  const placed = useRef(false);
+  const [opening] = useState(() => linked ?? nextUnfinished(useProgress.getState(), adhkar, day) ?? first);
+  const [placed, setPlaced] = useState(false);
+  // Shaping Arabic is slow, so the cards beyond the first view wait until that view has been drawn.
+  const drawn = useDeferredValue(placed)
+    ? adhkar
+    : adhkar.slice(0, adhkar.indexOf(opening) + FIRST_VIEW_CARDS);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => useLastCategory.update({ lastCategory: category }), [category]);
@@ -56,8 +63,8 @@ export function Reader({ adhkar, linked, day }: Props): ReactElement {
   }
 
   function place(): void {
-    if (!placed.current) show(linked ?? nextUnfinished(useProgress.getState(), adhkar, day), false);
-    placed.current = true;
+    if (!placed) show(opening, false);
+    setPlaced(true);
   }
 
   function tap(dhikr: Dhikr): void {
@@ -112,7 +119,7 @@ export function Reader({ adhkar, linked, day }: Props): ReactElement {
       scrollRef={scroller}
     >
       <View onLayout={place} style={styles.cards}>
-        {adhkar.map((dhikr) => (
+        {drawn.map((dhikr) => (
           <View key={dhikr.id} collapsable={false} ref={(view) => void cards.current.set(dhikr, view)}>
             <DhikrCard dhikr={dhikr} day={day} marked={dhikr === linked} onTap={tap} />
           </View>

@@ -7,28 +7,21 @@ import { Platform } from 'react-native';
 
 import { Script } from '@/constants/tokens';
 import { useSettings } from '@/features/settings/store';
-import { LANGUAGES, loadLocale, useHasLocale, type Language } from '@/locales';
-import { loadSaved, useSavedStatus } from '@/platform/saved';
+import { loadLocale, useHasLocale } from '@/locales';
+import { useSavedStatus } from '@/platform/saved';
+
+import { languageOf } from './start-up';
 
 const FONTS = {
   [Script.quran.fontFamily]: AmiriQuran_400Regular,
   [Script.naskh.fontFamily]: NotoNaskhArabic_400Regular,
 };
 
-void loadSaved();
-
-function useLanguage(): Language {
-  const chosen = useSettings((settings) => settings.language);
-  const preferred = useLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((code) => code === languageCode),
-  );
-  return chosen === 'device' ? (preferred[0] ?? 'en') : chosen;
-}
-
 /** True once saved state, the language and the fonts are there, so that the first paint is the right one. */
 export function useStartUp(): boolean {
   const settled = useSavedStatus((status) => status.settled);
-  const language = useLanguage();
+  const chosen = useSettings((settings) => settings.language);
+  const language = languageOf(chosen, useLocales());
   const hasLocale = useHasLocale();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [failure, setFailure] = useState<Error>();
