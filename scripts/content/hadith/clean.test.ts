@@ -2,6 +2,7 @@ import { cleanArabic, cleanChapterTitle, cleanEnglish, narratorOf } from './clea
 
 test('Arabic loses direction marks and stray spaces, and keeps the break before a quotation', () => {
   expect(cleanArabic(' أ  ب\n ج \u200F\n"\u200F د \u200F"\u200F.\u200F')).toBe('أ ب ج\n" د ".');
+  expect(cleanArabic('أ ، ب : ج')).toBe('أ، ب: ج');
 });
 
 test.each([

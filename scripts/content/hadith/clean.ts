@@ -8,6 +8,7 @@ export function cleanArabic(text: string): string {
   return text
     .replace(DEBRIS, '')
     .replace(/\s+("?)/g, (space, quote) => (quote && space.includes('\n') ? '\n' : ' ') + quote)
+    .replace(/ (?=[،؛؟:.])/g, '')
     .trim();
 }
 
