@@ -1,5 +1,5 @@
-import { toArabicDigits } from '../../../src/lib/digits';
 import { followsBasmala, verseByKey, versesIn, type VerseRange } from '../../../src/lib/quran';
+import { verseMarker } from '../../../src/lib/verse-cells';
 import { readEnglishSurahs, readUthmaniVerses } from '../quran/packages';
 
 export interface Passage extends VerseRange {
@@ -16,7 +16,7 @@ export function createPassageReader(): (reference: string) => Passage {
     const from = verseByKey(start);
     const to = last ? verseByKey(`${from.surah}:${last}`) : from;
     const verses = versesIn({ from, to });
-    const text = verses.map(({ id, ayah }) => `${uthmani[id - 1]?.text}\u00A0\u06DD${toArabicDigits(ayah)}`);
+    const text = verses.map(({ id, ayah }) => `${uthmani[id - 1]?.text}\u00A0${verseMarker(ayah)}`);
     const meaning = verses.map(
       ({ id, ayah }) => `${from === to ? '' : `(${ayah}) `}${english[id - 1]?.translation}`,
     );

@@ -26,7 +26,7 @@ export function BookmarkRow({ verse, onEdit }: Props): ReactNode {
   const bookmark = useBookmarks((all) => all[verse.key]);
   if (!bookmark) return null;
   const name = verseLabel(t, verse);
-  const place = [t.quran.page(verse.page), t.quran.juz(partOf('juz', verse))].join(t.quranIndex.separator);
+  const place = [t.quran.page(verse.page), t.quran.juz(partOf('juz', verse))].join(t.common.separator);
   const note = bookmark.note.trim();
   return (
     <SwipeToDelete

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { wordsOf } from '@/features/recitation/words';
 import { sequence } from '@/lib/numbers';
 import { PAGE_COUNT, VERSE_COUNT } from '@/lib/quran';
+import { verseWords } from '@/lib/verse-cells';
 import { describeWithMirror, readMirrored } from '@/testing/mirror';
 
 import pin from '../../../scripts/content/mushaf/pins.json';
@@ -50,7 +50,7 @@ test('the page and the recitation count the same words in every verse', () => {
   const differing = pages.flatMap(({ lines, verses }) => {
     const words = lines.flatMap((line) => line.cells).filter(({ word }) => word !== null);
     return verses.filter(
-      ({ verse, text }) => words.filter((cell) => cell.verse === verse).length !== wordsOf(text).length,
+      ({ verse, text }) => words.filter((cell) => cell.verse === verse).length !== verseWords(text).length,
     );
   });
   expect(differing).toEqual([]);

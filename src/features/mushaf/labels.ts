@@ -16,7 +16,7 @@ export function pageLabels(
   const { from } = partRange('page', first);
   const surahs = sequence(from.surah, partRange('page', last).to.surah);
   return {
-    surahs: surahs.map((surah) => surahName(t, surah)).join(t.mushaf.separator),
+    surahs: surahs.map((surah) => surahName(t, surah)).join(t.common.separator),
     pages: first === last ? t.quran.page(first) : t.mushaf.pages(first, last),
     juz: t.quran.juz(partOf('juz', from)),
     quarter: quarterLabel(t, from),

@@ -65,7 +65,7 @@ export function PageStorage(): ReactElement {
     <Card testID="page-storage" style={styles.card}>
       <Text variant="strong">{download.title}</Text>
       <Text variant="small" color="muted">
-        {stored ? download.stored(count, PAGE_COUNT) + t.mushaf.separator + size : t.common.loading}
+        {stored ? download.stored(count, PAGE_COUNT) + t.common.separator + size : t.common.loading}
       </Text>
       <ProgressBar label={download.title} fraction={count / PAGE_COUNT} />
       {fault && (

@@ -25,7 +25,7 @@ function Preview({ page }: { page: number }): ReactElement {
           {surahs}
         </Text>
         <Text variant="small" color="page" centered>
-          {[pages, juz].join(t.mushaf.separator)}
+          {[pages, juz].join(t.common.separator)}
         </Text>
       </View>
     </View>

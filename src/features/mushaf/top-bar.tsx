@@ -21,7 +21,7 @@ export function TopBar(): ReactElement {
   const page = useReaderState((state) => state.page);
   const perLeaf = useReaderState((state) => state.perLeaf);
   const { surahs, pages, juz, quarter } = pageLabels(t, page, perLeaf);
-  const details = [pages, juz, quarter].join(t.mushaf.separator);
+  const details = [pages, juz, quarter].join(t.common.separator);
 
   if (!bars) {
     return (

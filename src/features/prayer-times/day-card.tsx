@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/components/appearance';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useClock, useMinute } from '@/components/use-clock';
 import { Radius, Space } from '@/constants/tokens';
 import { wallClock, zoneOffset } from '@/lib/zoned-time';
 import { useLocale } from '@/locales';
@@ -13,7 +14,6 @@ import { dayLabel, hijriLabel, placeLabel } from './labels';
 import { MOMENTS } from './names';
 import { usePrayerSettings, type Place } from './store';
 import { nextPrayer, timesOn } from './timetable';
-import { useClock, useMinute } from './use-clock';
 import { useClockFormat } from './use-clock-format';
 
 interface Props {

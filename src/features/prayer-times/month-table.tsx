@@ -5,6 +5,7 @@ import { useColors } from '@/components/appearance';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useClock } from '@/components/use-clock';
 import { Radius, Space } from '@/constants/tokens';
 import { sequence } from '@/lib/numbers';
 import { dateOf, dayOf, FRIDAY, wallClock, weekdayOf } from '@/lib/zoned-time';
@@ -15,7 +16,6 @@ import { dayLabel, hijriLabel } from './labels';
 import { MOMENTS } from './names';
 import { usePrayerSettings, type Place } from './store';
 import { timesOn, type DayTimes } from './timetable';
-import { useClock } from './use-clock';
 import { useClockFormat } from './use-clock-format';
 
 /** Seven columns share a phone's width, so the system's large text can grow them only a little. */

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { TappableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { SECOND, useClock, useMinute } from '@/components/use-clock';
 import { Motion, Radius, Space } from '@/constants/tokens';
 import { wallClock } from '@/lib/zoned-time';
 import { useLocale } from '@/locales';
@@ -17,7 +18,6 @@ import { HeroPattern } from './hero-pattern';
 import { durationLabel, hijriLabel, placeLabel } from './labels';
 import { usePrayerSettings, type Place } from './store';
 import { nextPrayer } from './timetable';
-import { SECOND, useClock, useMinute } from './use-clock';
 import { useClockFormat } from './use-clock-format';
 
 const openPrayerTimes = (): void => router.push('/prayer-times');

@@ -1,6 +1,7 @@
+import { useClock } from '@/components/use-clock';
+
 import { isSunDown } from './solar';
 import { usePrayerSettings } from './store';
-import { useClock } from './use-clock';
 
 /** True from sunset to sunrise at the user's place; null while no place is set. */
 export function useSunIsDown(): boolean | null {

@@ -19,7 +19,7 @@ export function QuranContinueCard(): ReactElement {
       icon="book"
       fill="selected"
       title={position ? t.quranIndex.continueReading : t.quranIndex.startReading}
-      detail={place.join(t.quranIndex.separator)}
+      detail={place.join(t.common.separator)}
       onPress={() => openPage(verse.page)}
     />
   );

@@ -14,7 +14,7 @@ export function describePart(t: Locale, division: Division, number: number): Des
   const page = t.quran.page(from.page);
   const described = (title: string, ...details: string[]): Description => ({
     title,
-    detail: details.join(t.quranIndex.separator),
+    detail: details.join(t.common.separator),
   });
   switch (division) {
     case 'surah': {
@@ -39,7 +39,7 @@ export function describeTarget(t: Locale, target: Target): Description {
     target.kind === 'kursi'
       ? [t.quranIndex.kursi, verseLabel(t, verse)]
       : [verseLabel(t, verse), t.quran.juz(partOf('juz', verse))];
-  return { title, detail: [first, t.quran.page(verse.page)].join(t.quranIndex.separator) };
+  return { title, detail: [first, t.quran.page(verse.page)].join(t.common.separator) };
 }
 
 export function describeLimit(t: Locale, limit: Limit): string {

@@ -1,4 +1,3 @@
-import { toArabicDigits } from '@/lib/digits';
 import { verseById, type Verse, type VerseRange } from '@/lib/quran';
 import { query } from '@/platform/database';
 
@@ -16,9 +15,4 @@ export async function loadVerses({ from, to }: VerseRange): Promise<VerseText[]>
     [from.id, to.id],
   );
   return rows.map(({ id, ...texts }) => ({ verse: verseById(id), ...texts }));
-}
-
-/** The end-of-verse sign with its number, which Amiri Quran draws as one ornament. */
-export function verseMarker({ ayah }: Verse): string {
-  return `\u06DD${toArabicDigits(ayah)}`;
 }

@@ -7,12 +7,12 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ArabicText } from '@/components/ui/text';
 import { Space } from '@/constants/tokens';
-import { loadVerses, verseMarker } from '@/features/quran/verse-text';
+import { loadVerses } from '@/features/quran/verse-text';
 import type { Verse } from '@/lib/quran';
+import { verseMarker, verseWords } from '@/lib/verse-cells';
 import { useLocale } from '@/locales';
 
 import { isVeiled, uncover, useRecitation } from './state';
-import { wordsOf } from './words';
 
 const VIEW_HEIGHT = 196;
 
@@ -22,7 +22,7 @@ function VerseWords({ verse, text }: { verse: Verse; text: string }): ReactEleme
   const marked = useRecitation(({ shaded, words }) => (shaded === verse ? words : null));
   const scroller = useRef<ScrollViewInstance>(null);
   const [height, setHeight] = useState(0);
-  const words = wordsOf(text);
+  const words = verseWords(text);
   const { first, end } = marked ?? { first: 0, end: 0 };
 
   // Words spread evenly enough over the lines to keep the marked one near the middle of a long verse.
@@ -45,7 +45,7 @@ function VerseWords({ verse, text }: { verse: Verse; text: string }): ReactEleme
           {words.slice(first, end).join(' ')}
         </NativeText>
         {words.slice(end).map((word) => ` ${word}`)}
-        {`\u00A0${verseMarker(verse)}`}
+        {`\u00A0${verseMarker(verse.ayah)}`}
       </ArabicText>
     </ScrollView>
   );

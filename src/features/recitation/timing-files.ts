@@ -1,10 +1,10 @@
 import { loadVerses } from '@/features/quran/verse-text';
 import type { Verse } from '@/lib/quran';
+import { verseWords } from '@/lib/verse-cells';
 import { contentAddress, ensureFile, fileStore, type RemoteFile } from '@/platform/files';
 
 import type { Reciter } from './reciters';
 import { indexTimings, readTiming, type Timing } from './timings';
-import { wordsOf } from './words';
 
 /** After a failure, the file is not asked for again for this long. */
 const RETRY_MS = 60_000;
@@ -44,7 +44,7 @@ export async function loadTiming(reciter: Reciter, verse: Verse): Promise<Timing
   if (!file) return null;
   try {
     const [index, [row]] = await Promise.all([indexOf(file), loadVerses({ from: verse, to: verse })]);
-    return readTiming(index?.get(verse.key), wordsOf(row?.text ?? '').length);
+    return readTiming(index?.get(verse.key), verseWords(row?.text ?? '').length);
   } catch {
     return null;
   }

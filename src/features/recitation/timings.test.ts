@@ -1,4 +1,5 @@
 import { loadVerses } from '@/features/quran/verse-text';
+import { verseWords } from '@/lib/verse-cells';
 import { listen, settle } from '@/testing/fake-playlist';
 import { heard, install, serveVerses } from '@/testing/fake-playlist-app';
 import { memoryFiles } from '@/testing/memory-files';
@@ -7,20 +8,21 @@ import { describeWithMirror, readMirrored } from '@/testing/mirror';
 import { WHOLE_QURAN } from './drill';
 import { reciterById } from './reciters';
 import { indexTimings, readTiming } from './timings';
-import { wordsOf } from './words';
 
 test('splitting a verse into words loses no character', async () => {
   const verses = await loadVerses(WHOLE_QURAN);
-  expect(verses.filter(({ text }) => wordsOf(text).join(' ') !== text).map(({ verse }) => verse.key)).toEqual(
-    [],
-  );
+  expect(
+    verses.filter(({ text }) => verseWords(text).join(' ') !== text).map(({ verse }) => verse.key),
+  ).toEqual([]);
 });
 
 describeWithMirror('published timings', () => {
   test.each(['alafasy', 'minshawi-mujawwad'])('those of %s fit all but a few verses', async (id) => {
     const index = indexTimings(JSON.parse(readMirrored(reciterById(id).timingsUrl).toString()));
     const verses = await loadVerses(WHOLE_QURAN);
-    const unfit = verses.filter(({ verse, text }) => !readTiming(index.get(verse.key), wordsOf(text).length));
+    const unfit = verses.filter(
+      ({ verse, text }) => !readTiming(index.get(verse.key), verseWords(text).length),
+    );
     expect(unfit.length).toBeLessThanOrEqual(11);
   });
 });

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useClock } from '@/components/use-clock';
 import { refreshAutomaticPlace } from '@/features/prayer-times/locating';
 import { usePrayerSettings } from '@/features/prayer-times/store';
-import { useClock } from '@/features/prayer-times/use-clock';
 import { useShowTranslation } from '@/features/settings/store';
 import { HOUR } from '@/lib/zoned-time';
 import { useLocale } from '@/locales';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/section';
 import { Text } from '@/components/ui/text';
+import { useMinute } from '@/components/use-clock';
 import { Space } from '@/constants/tokens';
 import { dayLabel } from '@/features/prayer-times/labels';
-import { useMinute } from '@/features/prayer-times/use-clock';
 import { useClockFormat } from '@/features/prayer-times/use-clock-format';
 import { wallClock } from '@/lib/zoned-time';
 import { useLocale } from '@/locales';

@@ -11,10 +11,11 @@ import { Space } from '@/constants/tokens';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { rangeLabel } from '@/features/quran/labels';
 import { openVerse } from '@/features/quran/links';
-import { verseMarker, type VerseText } from '@/features/quran/verse-text';
+import type { VerseText } from '@/features/quran/verse-text';
 import { useShowTranslation } from '@/features/settings/store';
 import { parseWholeNumber } from '@/lib/digits';
 import type { VerseRange } from '@/lib/quran';
+import { verseMarker } from '@/lib/verse-cells';
 import { useLocale } from '@/locales';
 
 import { loadStoryText } from './queries';
@@ -36,7 +37,7 @@ function StoryVerse({ verse, text, translation, range }: VerseText & { range: Ve
         />
       )}
       <View testID={`story-verse-${verse.key}`} style={styles.verse}>
-        <ArabicText script="quran">{`${text}\u00A0${verseMarker(verse)}`}</ArabicText>
+        <ArabicText script="quran">{`${text}\u00A0${verseMarker(verse.ayah)}`}</ArabicText>
         {translated && <EnglishText color="muted">{translation}</EnglishText>}
       </View>
     </>

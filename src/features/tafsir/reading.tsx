@@ -9,8 +9,9 @@ import { ChoiceList } from '@/components/ui/choice-list';
 import { ArabicText, Text } from '@/components/ui/text';
 import { Space } from '@/constants/tokens';
 import { rangeLabel } from '@/features/quran/labels';
-import { loadVerses, verseMarker } from '@/features/quran/verse-text';
+import { loadVerses } from '@/features/quran/verse-text';
 import { verseAfter, type Verse } from '@/lib/quran';
+import { verseMarker } from '@/lib/verse-cells';
 import { useLocale } from '@/locales';
 
 import { BOOKS, TAFSIR_IDS, type TafsirId } from './books';
@@ -60,7 +61,7 @@ function VerseCard({ verse }: { verse: Verse }): ReactElement {
   return (
     <Card>
       <Loaded value={verses}>
-        {([found]) => <ArabicText script="quran">{`${found?.text} ${verseMarker(verse)}`}</ArabicText>}
+        {([found]) => <ArabicText script="quran">{`${found?.text} ${verseMarker(verse.ayah)}`}</ArabicText>}
       </Loaded>
     </Card>
   );

@@ -4,6 +4,8 @@ import { n } from './grammar';
 export const common: Strings['common'] = {
   appName: 'أذكار المسلم اليومية',
   tabs: { index: 'الرئيسية', adhkar: 'الأذكار', quran: 'القرآن', tasbih: 'التسبيح', more: 'المزيد' },
+  // Beside Arabic-Indic digits a middle dot reads as zero.
+  separator: '، ',
   back: 'رجوع',
   close: 'إغلاق',
   cancel: 'إلغاء',

@@ -2,8 +2,6 @@ import type { Strings } from '../en';
 import { n } from './grammar';
 
 export const mushaf: Strings['mushaf'] = {
-  // Beside Arabic digits a middle dot reads as a zero.
-  separator: '، ',
   pages: (first, last) => `الصفحتان ${n(first)}–${n(last)}`,
   nextPage: 'الصفحة التالية',
   previousPage: 'الصفحة السابقة',

@@ -2,8 +2,6 @@ import type { Strings } from '../en';
 import { n } from './grammar';
 
 export const quranIndex: Strings['quranIndex'] = {
-  // A middle dot beside Arabic digits reads as a zero.
-  separator: '، ',
   continueReading: 'متابعة القراءة',
   startReading: 'ابدأ القراءة',
   recent: 'آخر المواضع',

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Muslim Daily Supplications',
   tabs: { index: 'Home', adhkar: 'Adhkar', quran: 'Quran', tasbih: 'Tasbih', more: 'More' },
+  separator: ' · ',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

@@ -1,5 +1,4 @@
 export const mushaf = {
-  separator: ' · ',
   pages: (first: number, last: number): string => `Pages ${first}–${last}`,
   nextPage: 'Next page',
   previousPage: 'Previous page',

@@ -1,5 +1,4 @@
 export const quranIndex = {
-  separator: ' · ',
   continueReading: 'Continue reading',
   startReading: 'Start reading',
   recent: 'Recent places',
