@@ -11,6 +11,7 @@ import { useSavedStatus } from '@/platform/saved';
 
 import { portionsOf, useChosenDownloads, versesToPlay, type Portion } from './chosen-downloads';
 import { mp3DurationMs } from './mp3';
+import { allowsRaggedEnds } from './ragged-ends';
 import { audioName, type Reciter } from './reciters';
 
 const FOLDER = 'audio';
@@ -24,7 +25,7 @@ export function verseFile(reciter: Reciter, verse: Verse): RemoteFile {
   return {
     key: keyOf(reciter, verse),
     url: contentAddress(`${reciter.audioBase}/${audioName(verse)}`),
-    isWhole: async (file) => mp3DurationMs(await file.read(0, file.size)) !== null,
+    isWhole: async (file) => mp3DurationMs(await file.read(0, file.size), allowsRaggedEnds(reciter)) !== null,
   };
 }
 
@@ -56,7 +57,7 @@ export async function openVerseFile(reciter: Reciter, verse: Verse, signal: Abor
 export async function verseDurationMs(reciter: Reciter, verse: Verse, signal: AbortSignal): Promise<number> {
   await ensureFile(verseFile(reciter, verse), signal);
   const bytes = await fileStore.read(keyOf(reciter, verse));
-  const durationMs = bytes && mp3DurationMs(bytes);
+  const durationMs = bytes && mp3DurationMs(bytes, true);
   if (durationMs) return durationMs;
   await discardVerseFile(reciter, verse);
   throw new DownloadError('damaged');

@@ -17,6 +17,7 @@ import type { Halt, Run } from './engine';
 import { drillPlaceLabel } from './labels';
 import { cueAfter, cueAt, nextVerseCue, previousVerseCue, type Cue } from './order';
 import { currentReciter, usePreferences } from './preferences';
+import { noteRetry } from './ragged-ends';
 import { savedDrill, saveDrill } from './saved-drill';
 import { arrivalAt, IDLE, usePlayhead, useRecitation, type RecitationState } from './state';
 
@@ -109,8 +110,9 @@ function skip(find: (drill: Drill, cue: Cue) => Cue | null): void {
 }
 
 function toggle(): void {
-  const { drill, cue } = useRecitation.getState();
+  const { drill, cue, fault } = useRecitation.getState();
   if (!cue) return;
+  noteRetry(currentReciter(), fault);
   const sounding = isSounding(useRecitation.getState());
   if (run) run.setPlaying(!sounding);
   else if (sounding) moveTo(drill, cue, 'paused');

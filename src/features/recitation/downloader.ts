@@ -4,6 +4,7 @@ import { ensureFile, ensureFiles, faultOf, type DownloadFault } from '@/platform
 
 import { removePortionFiles, verseFile } from './audio-cache';
 import { portionKey, useChosenDownloads, versesToPlay, type Portion } from './chosen-downloads';
+import { noteRetry } from './ragged-ends';
 import { timingsFile } from './timing-files';
 
 export type Transfer =
@@ -45,6 +46,8 @@ async function transfer(portion: Portion, signal: AbortSignal): Promise<void> {
 export function downloadPortion(portion: Portion): Promise<void> {
   const key = portionKey(portion);
   if (controllers.has(key)) return queue;
+  const last = useTransfers.getState()[key];
+  if (last?.state === 'failed') noteRetry(portion.reciter, last.fault);
   const controller = new AbortController();
   controllers.set(key, controller);
   useChosenDownloads.update({ [key]: { complete: false } });

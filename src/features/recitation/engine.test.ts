@@ -128,6 +128,17 @@ describe.each(['android', 'ios'])('on %s, with timers frozen', (os) => {
     expect(heard().filter((name) => name.includes(':'))).toEqual(['2:2', '2:3', '2:4', '2:5']);
   });
 
+  test('a reciter whose every file ends inside a frame plays after one retry', async () => {
+    memoryFiles.answer = (url) =>
+      url.endsWith('.mp3') ? { body: wholeVerse.body.subarray(0, -10) } : serveVerses(url);
+    app.startDrill(app.drill('2:2', '2:4'));
+    await listen();
+    expect(app.state()).toMatchObject({ status: 'failed', fault: 'damaged', verse: { key: '2:2' } });
+    app.togglePlay(app.verse('1:1'));
+    await listen();
+    expect(heard().filter((name) => name.includes(':'))).toEqual(['2:2', '2:3', '2:4']);
+  });
+
   test('a late verse shows buffering, keeps the session alive, and then plays', async () => {
     let arrive;
     const delay = new Promise((resolve) => (arrive = resolve));

@@ -44,8 +44,8 @@ function promisedFrames(bytes: Uint8Array, view: DataView, first: number): numbe
   return found >= 0 && at + 12 <= bytes.length && view.getUint32(at + 4) & 1 ? view.getUint32(at + 8) : 0;
 }
 
-/** The length of a whole MP3 file. Null if it is none, ends inside a frame, or lacks frames that it promises. */
-export function mp3DurationMs(bytes: Uint8Array): number | null {
+/** The length of a whole MP3 file. Null if it is none, lacks frames that it promises, or (by default) ends inside one. */
+export function mp3DurationMs(bytes: Uint8Array, allowRaggedEnd = false): number | null {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   let offset = id3Size(bytes);
   let lastEnd = -1;
@@ -64,5 +64,5 @@ export function mp3DurationMs(bytes: Uint8Array): number | null {
     lastEnd = offset += frame.size;
   }
   const cut = lastEnd > bytes.length || (bytes[lastEnd] === 0xff && bytes.length - lastEnd < HEADER_BYTES);
-  return frames === 0 || cut || frames < promised ? null : durationMs;
+  return frames === 0 || (cut && !allowRaggedEnd) || frames < promised ? null : durationMs;
 }
